@@ -1,0 +1,53 @@
+const { version } = require('./package.json');
+
+const BRAND_GREEN = '#00693E';
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+module.exports = {
+  name: 'Enunsalto',
+  slug: 'enunsalto',
+  scheme: 'enunsalto',
+  version,
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  android: {
+    package: 'app.enunsalto',
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_GREEN,
+    },
+    // A backup would take favourites and card reads off the phone.
+    allowBackup: false,
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+    ].map((name) => `android.permission.${name}`),
+  },
+  ios: { bundleIdentifier: 'app.enunsalto' },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
+  plugins: [
+    'expo-font',
+    ['expo-localization', { supportedLocales: ['es', 'en'] }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 180, backgroundColor: BRAND_GREEN },
+    ],
+    '@react-native-vector-icons/material-design-icons',
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location finds the nearest stops. It never leaves your phone.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
+};

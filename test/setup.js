@@ -1,0 +1,5 @@
+// Without the library's own mock, SafeAreaProvider renders no children.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
