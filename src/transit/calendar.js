@@ -20,11 +20,20 @@ export const serviceDayAt = (network, instant) => {
 /** Whether a day is within the dates of a service, or of a line's published timetable. */
 export const isPublishedOn = ({ firstDay, lastDay }, day) => firstDay <= day && day <= lastDay;
 
+/** Whether some line's timetable has run out, or will within two days. */
+export const runsOutSoon = (network, now) => {
+  const { day } = wallClockAt(now);
+  return network.lines.some((line) => line.patterns.length > 0 && line.lastDay < day + 2);
+};
+
+/** On a holiday the weekday does not count. */
+export const fallsOn = (network, { weekdays, onHolidays }, day) =>
+  isHoliday(network, day) ? onHolidays : weekdays.includes(weekdayOf(day));
+
 export const servicesOn = (network, day) => {
-  const holiday = isHoliday(network, day);
   const runs = (service) =>
     isPublishedOn(service, day) &&
     !service.removedDays.includes(day) &&
-    (holiday ? service.onHolidays : service.weekdays.includes(weekdayOf(day)));
+    fallsOn(network, service, day);
   return new Set(network.services.filter(runs));
 };

@@ -25,5 +25,11 @@ export const dateOf = (day) => {
 /** Monday is 0. Day 0 was a Thursday. */
 export const weekdayOf = (day) => (day + 3) % 7;
 
+export const twoDigits = (number) => String(number).padStart(2, '0');
+
+/** Minutes past midnight as a clock shows them, so 24:30 reads 00:30. */
+export const clockTime = (minutes) =>
+  `${twoDigits(Math.floor(minutes / 60) % 24)}:${twoDigits(minutes % 60)}`;
+
 export const daysFrom = (firstDay, count) =>
   Array.from({ length: count }, (_, offset) => firstDay + offset);

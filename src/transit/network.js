@@ -30,11 +30,13 @@ export const openNetwork = (timetable, { portalCutOff = 0 } = {}) => {
   }));
   const lines = timetable.lines.map((line) => ({
     ...line,
+    routeIds: [],
     patterns: [],
     firstDay: Infinity,
     lastDay: -Infinity,
   }));
   const routes = timetable.routes.map((route) => ({ ...route, line: lines[route.line] }));
+  routes.forEach(({ id, line }) => line.routeIds.push(id));
 
   const patterns = timetable.patterns.map((stored, index) => {
     const route = routes[stored.route];
@@ -68,6 +70,8 @@ export const openNetwork = (timetable, { portalCutOff = 0 } = {}) => {
     patterns,
     services,
     localHolidays: new Set(timetable.localHolidays),
+    // The operators' notes on routes with night trips, by route id. They arrive after the feed.
+    nightNotes: {},
     stopById: byId(stops),
     lineById: byId(lines),
     routeById: byId(routes),

@@ -1,6 +1,7 @@
 // The one place that decides which trips run on a day. Boards, timetables and the planner all ask it.
 import { servicesOn } from './calendar';
 import { remember } from './remember';
+import { isRuledOutByNote } from './tripNotes';
 
 const sameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
@@ -33,6 +34,6 @@ export const tripsOn = (network, pattern, day) => {
     services: servicesOn(network, day),
     tripsByLine: new Map(),
   }));
-  const runs = (trip) => services.has(trip.service);
+  const runs = (trip) => services.has(trip.service) && !isRuledOutByNote(network, trip, day);
   return remember(tripsByLine, pattern.line, (line) => findLineTrips(line, runs)).get(pattern);
 };
