@@ -1,0 +1,33 @@
+// A journey can be unbeaten on paper and still be one that nobody would choose.
+import { changesOf, metresWalked, minutesTaken } from './journeys';
+import { MAX_WALK_METRES } from './walks';
+import { MINUTE_MS } from '../days';
+
+// The minutes that a rider would give up to be spared a change, or a kilometre on foot.
+const MINUTES_PER_CHANGE = 5;
+const MINUTES_PER_KILOMETRE = 5;
+
+const FAR_LONGER_MINUTES = 60;
+
+const effortOf = (journey) =>
+  changesOf(journey) * MINUTES_PER_CHANGE + (metresWalked(journey) / 1000) * MINUTES_PER_KILOMETRE;
+
+/** What taking `other` instead costs, in leaving earlier and in arriving later. */
+const minutesLost = (journey, other) =>
+  (Math.max(0, journey.departAt - other.departAt) +
+    Math.max(0, other.arriveAt - journey.arriveAt)) /
+  MINUTE_MS;
+
+/** Whether `other` is so much easier, or so much shorter, that it is worth the time it loses. */
+export const isOutdoneBy = (journey, other) => {
+  const lost = minutesLost(journey, other);
+  return (
+    effortOf(journey) - effortOf(other) > lost ||
+    minutesTaken(journey) - minutesTaken(other) > lost + FAR_LONGER_MINUTES
+  );
+};
+
+/** Whether going the whole way on foot is less walking or, within walking range, no slower. */
+export const isOutdoneByWalk = (journey, walk) =>
+  walk.metres <= metresWalked(journey) ||
+  (walk.metres <= MAX_WALK_METRES && walk.minutes <= minutesTaken(journey));
