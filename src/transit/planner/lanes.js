@@ -10,10 +10,10 @@ import { tripsOn } from '../runningTrips';
 
 const timesOn = (day, minutes) => {
   const timeAt = (minute) => instantAt(day, minute) / MINUTE_MS;
-  const midnight = timeAt(minutes[0]) - minutes[0];
+  const shift = timeAt(minutes[0]) - minutes[0];
   const last = minutes[minutes.length - 1];
-  const clocksChange = timeAt(last) !== midnight + last;
-  if (!clocksChange) return minutes.map((minute) => midnight + minute);
+  const clocksChange = timeAt(last) !== shift + last;
+  if (!clocksChange) return minutes.map((minute) => shift + minute);
 
   // A skipped 02:50 becomes 03:50, and the call at 03:10 cannot come before it.
   return minutes.map((_, position) => Math.max(...minutes.slice(0, position + 1).map(timeAt)));

@@ -10,7 +10,9 @@ import { remember } from '../remember';
 // terminus and back to be spared crossing the road.
 const COST_PER_MINUTE_ABOARD = 5;
 
-/** Drops each way that another reaches the same stop as soon and as cheaply as. */
+const beats = (a, b) => a.time <= b.time && a.cost <= b.cost;
+
+/** Drops a way when another gets to the same stop no later and at no more cost. */
 const unbeaten = (ways) => {
   const waysByStop = new Map();
   for (const way of ways) {
@@ -20,8 +22,6 @@ const unbeaten = (ways) => {
   }
   return [...waysByStop.values()].flat();
 };
-
-const beats = (a, b) => a.time <= b.time && a.cost <= b.cost;
 
 /** `latest` comes from a backward search, so its times are negated. */
 const isInTime = (latest, stop, time) => time <= -latest.times[stop.index];

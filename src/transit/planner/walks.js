@@ -48,18 +48,19 @@ export const walksIn = (network) => {
   return (stop) => remember(known, stop, find);
 };
 
-const placesOf = (end) => end.stops ?? [end.point];
-
 const shorter = (a, b) => (a && a.metres <= b.metres ? a : b);
 
 /** The shortest walk from one end of a journey to each stop in range of it. */
 export const walksFromEnd = (network, end) => {
+  if (!end.stops) return findWalks(network, end.point);
   const walkByStop = new Map();
-  for (const walk of placesOf(end).flatMap((place) => findWalks(network, place))) {
+  for (const walk of end.stops.flatMap(walksIn(network))) {
     walkByStop.set(walk.to, shorter(walkByStop.get(walk.to), walk));
   }
   return [...walkByStop.values()];
 };
+
+const placesOf = (end) => end.stops ?? [end.point];
 
 /** The whole way on foot, however far that is. */
 export const walkBetweenEnds = (origin, destination) =>

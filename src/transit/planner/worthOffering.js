@@ -3,14 +3,19 @@ import { changesOf, metresWalked, minutesTaken } from './journeys';
 import { MAX_WALK_METRES } from './walks';
 import { MINUTE_MS } from '../days';
 
-// The minutes that a rider would give up to be spared a change, or a kilometre on foot.
+// The minutes that a rider would give up to be spared a change, a walk and each kilometre of it.
 const MINUTES_PER_CHANGE = 5;
+const MINUTES_PER_WALK = 2;
 const MINUTES_PER_KILOMETRE = 5;
 
-const FAR_LONGER_MINUTES = 60;
+// A long wait between buses is avoided when that saves an hour, plus four times the time it loses.
+const LONG_WAIT_MINUTES = 60;
+const SAVED_PER_MINUTE_LOST = 4;
 
 const effortOf = (journey) =>
-  changesOf(journey) * MINUTES_PER_CHANGE + (metresWalked(journey) / 1000) * MINUTES_PER_KILOMETRE;
+  changesOf(journey) * MINUTES_PER_CHANGE +
+  journey.legs.filter(({ kind }) => kind === 'walk').length * MINUTES_PER_WALK +
+  (metresWalked(journey) / 1000) * MINUTES_PER_KILOMETRE;
 
 /** What taking `other` instead costs, in leaving earlier and in arriving later. */
 const minutesLost = (journey, other) =>
@@ -23,7 +28,7 @@ export const isOutdoneBy = (journey, other) => {
   const lost = minutesLost(journey, other);
   return (
     effortOf(journey) - effortOf(other) > lost ||
-    minutesTaken(journey) - minutesTaken(other) > lost + FAR_LONGER_MINUTES
+    minutesTaken(journey) - minutesTaken(other) > LONG_WAIT_MINUTES + lost * SAVED_PER_MINUTE_LOST
   );
 };
 
