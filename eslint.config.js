@@ -12,7 +12,7 @@ const layers = {
   transit: ['data'],
   device: ['data'],
   i18n: ['transit'],
-  styles: [],
+  styles: ['data'],
   data: [],
 };
 
@@ -44,6 +44,9 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
       'no-nested-ternary': 'error',
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Not in Hermes.' }],
+    },
+    languageOptions: {
+      globals: { AbortController: 'readonly', TextDecoder: 'readonly', TextEncoder: 'readonly' },
     },
     settings: { 'import/ignore': ['node_modules'] },
   },

@@ -44,20 +44,23 @@ export const stopBoard = (network, stop, now, { lineIds = [], portalDepartures =
 
   let day = today;
   while (departures.length < FEWEST_ROWS && day < today + DAYS_AHEAD) {
-    const laterDay = ++day;
+    day++;
+    const marks = { laterDay: day, isOnHoliday: isHoliday(network, day) };
     const firstBuses = fromFeed(instantAt(day, dawn), instantAt(day + 1, dawn)).slice(
       0,
       FIRST_BUSES
     );
-    departures.push(...firstBuses.map((departure) => ({ ...departure, laterDay })));
+    departures.push(...firstBuses.map((departure) => ({ ...departure, ...marks })));
   }
 
+  const feedLines = linesAt(stop).filter(isWanted);
   const serviceDay = serviceDayAt(network, now);
   return {
     departures: fromPortal.length > 0 ? [...departures, ...fromPortal].sort(byTime) : departures,
     isHoliday: isHoliday(network, serviceDay),
-    unpublishedLines: linesAt(stop).filter(
-      (line) => isWanted(line) && !(isPublishedOn(line, serviceDay) && line.lastDay >= day)
+    hasFeedLines: feedLines.length > 0,
+    unpublishedLines: feedLines.filter(
+      (line) => !(isPublishedOn(line, serviceDay) && line.lastDay >= day)
     ),
   };
 };

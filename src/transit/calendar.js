@@ -26,6 +26,19 @@ export const runsOutSoon = (network, now) => {
   return network.lines.some((line) => line.patterns.length > 0 && line.lastDay < day + 2);
 };
 
+/** How many lines' timetables have run out, and the last day on which all the others are published. */
+export const publicationOf = (network, now) => {
+  const { day } = wallClockAt(now);
+  const lastDays = network.lines
+    .filter(({ patterns }) => patterns.length > 0)
+    .map(({ lastDay }) => lastDay);
+  const stillToCome = lastDays.filter((lastDay) => lastDay >= day);
+  return {
+    unpublishedCount: lastDays.length - stillToCome.length,
+    lastDay: stillToCome.length > 0 ? Math.min(...stillToCome) : null,
+  };
+};
+
 /** On a holiday the weekday does not count. */
 export const fallsOn = (network, { weekdays, onHolidays }, day) =>
   isHoliday(network, day) ? onHolidays : weekdays.includes(weekdayOf(day));

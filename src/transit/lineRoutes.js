@@ -2,6 +2,8 @@ import { remember } from './remember';
 
 export const DIRECTIONS = ['outbound', 'return'];
 
+const BUSY_SHARE = 0.8;
+
 /** One pattern for each distinct list of stops, the most travelled first. */
 const toVariants = (patterns) => {
   const variants = new Map();
@@ -33,6 +35,18 @@ export const stopsOfVariants = (variants) => {
     }
   }
   return stops;
+};
+
+export const callsGoing = (stop, { line, direction }) =>
+  stop.calls.filter(({ pattern }) => pattern.line === line && pattern.direction === direction);
+
+/** The first stop of a pattern at which most of its direction's trips call, whatever their variant. */
+export const firstBusyStop = (pattern) => {
+  const tripCounts = pattern.stops.map(
+    (stop) => new Set(callsGoing(stop, pattern).flatMap((call) => call.pattern.trips)).size
+  );
+  const most = Math.max(...tripCounts.slice(0, -1));
+  return pattern.stops[tripCounts.findIndex((count) => count >= most * BUSY_SHARE)];
 };
 
 /** A stop midway along the part of a variant that the main one does not serve. */

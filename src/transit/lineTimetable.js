@@ -1,5 +1,6 @@
-import { dayTypeOf, isPublishedOn, serviceDayAt } from './calendar';
+import { dayTypeOf, isPublishedOn } from './calendar';
 import { daysFrom, weekdayOf } from './days';
+import { callsGoing } from './lineRoutes';
 import { instantAt } from './madridTime';
 import { remember } from './remember';
 import { tripsOn } from './runningTrips';
@@ -15,21 +16,16 @@ const daysStandingFor = (network, dayType, today) => {
 };
 
 /** A stop where a loop both starts and ends lists only its departures. */
-const callsToList = (line, direction, stop) => {
-  const calls = stop.calls.filter(
-    ({ pattern }) => pattern.line === line && pattern.direction === direction
-  );
-  return calls.filter(
+const callsToList = (line, direction, stop) =>
+  callsGoing(stop, { line, direction }).filter(
     ({ pattern, position }) => position < pattern.stops.length - 1 || pattern.stops[0] !== stop
   );
-};
 
 /**
- * A line's times at one stop for a day type: `{ day, isPublished, rows, nextRow }`. Each row is
+ * A line's times at one stop for a day type: `{ day, isPublished, rows }`. Each row is
  * `{ key, minute, trip, position, days, onlyWeekdays }`; `onlyWeekdays` is null for a trip that runs on all.
  */
-export const lineTimetable = (network, { line, direction, stop, dayType }, now) => {
-  const today = serviceDayAt(network, now);
+export const lineTimetable = (network, { line, direction, stop, dayType }, today) => {
   const days = daysStandingFor(network, dayType, today);
   const publishedDays = days.filter((day) => isPublishedOn(line, day));
 
@@ -61,7 +57,9 @@ export const lineTimetable = (network, { line, direction, stop, dayType }, now) 
     day: publishedDays[0] ?? days[0],
     isPublished: publishedDays.length > 0,
     rows,
-    // A bus stays the next one until its minute is over.
-    nextRow: rows.find((row) => row.days.includes(today) && instantAt(today, row.minute + 1) > now),
   };
 };
+
+/** A bus stays the next one until its minute is over. */
+export const findNextRow = (rows, today, now) =>
+  rows.find((row) => row.days.includes(today) && instantAt(today, row.minute + 1) > now);

@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 
-import { regionAround } from './mapRegion';
+import { regionAround, regionHolding } from './mapRegion';
 
 const MOST_PINS = 150;
 // With a tile about as wide as a phone, the radius is in dp.
@@ -38,5 +38,10 @@ export const markersIn = (clusters, region) => {
 };
 
 /** The region in which a cluster comes apart. */
-export const regionOpening = (clusters, cluster) =>
-  regionAround(cluster, 360 / 2 ** clusters.getClusterExpansionZoom(cluster.id));
+export const regionOpening = (clusters, clusterId) => {
+  const places = clusters.getLeaves(clusterId, Infinity).map(({ properties }) => properties.place);
+  return regionAround(
+    regionHolding(places),
+    360 / 2 ** clusters.getClusterExpansionZoom(clusterId)
+  );
+};

@@ -34,8 +34,10 @@ export const noteOn = (network, notesByRoute, trip, day) => {
 const isEve = (network, day) =>
   [FRIDAY, SATURDAY].includes(weekdayOf(day)) || isHoliday(network, day + 1);
 
-/** The feed runs some night buses all week, though their notes say Fridays, Saturdays and holiday eves. */
+/** The feed runs some night buses all week that their notes limit to the eves of days off. */
+export const isInDoubtWithoutNotes = (network, trip, day) =>
+  isNightTrip(trip) && !isEve(network, day);
+
 export const isRuledOutByNote = (network, trip, day) =>
-  isNightTrip(trip) &&
-  !isEve(network, day) &&
+  isInDoubtWithoutNotes(network, trip, day) &&
   Boolean(noteOn(network, network.nightNotes, trip, day)?.eveNightsOnly);
