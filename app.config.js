@@ -2,6 +2,11 @@ const { version } = require('./package.json');
 
 const BRAND_GREEN = '#00693E';
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+const cardReadKey = process.env.CARD_READ_KEY?.trim() ?? '';
+
+if (cardReadKey && !/^[0-9a-f]{12}$/i.test(cardReadKey)) {
+  throw new Error('CARD_READ_KEY must be twelve hex digits, or unset.');
+}
 
 module.exports = {
   name: 'Enunsalto',
@@ -29,7 +34,7 @@ module.exports = {
     ].map((name) => `android.permission.${name}`),
   },
   ios: { bundleIdentifier: 'app.enunsalto' },
-  extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey), cardReadKey },
   plugins: [
     'expo-font',
     ['expo-localization', { supportedLocales: ['es', 'en'] }],

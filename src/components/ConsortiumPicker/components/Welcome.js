@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { useText } from '../../../i18n/useText';
+import layout from '../../../styles/layout';
+import spacing from '../../../styles/spacing';
+import AppMark from '../../shared/AppMark';
+import MutedText from '../../shared/MutedText';
+import SectionHeading from '../../shared/SectionHeading';
+
+const Welcome = () => {
+  const { t } = useText();
+  return (
+    <>
+      <View style={[layout.row, layout.gutter, styles.brand]}>
+        <AppMark size={64} />
+        <View style={layout.fill}>
+          <Text role="heading" variant="headlineMedium">
+            Enunsalto
+          </Text>
+          <Text variant="bodyLarge">{t('picker.tagline')}</Text>
+        </View>
+      </View>
+      <MutedText style={layout.gutter}>{t('about.disclaimer')}</MutedText>
+      <SectionHeading title={t('picker.title')} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  brand: { gap: spacing.large, marginTop: spacing.huge, marginBottom: spacing.large },
+});
+
+export default Welcome;

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { FlatList, View } from 'react-native';
+
+import RouteMap from './RouteMap';
+import VariantField from './components/VariantField';
+import { useText } from '../../i18n/useText';
+import { useNetwork } from '../../state/network/NetworkContext';
+import layout from '../../styles/layout';
+import LineNotices from '../connected/LineNotices';
+import StatusBanner from '../connected/StatusBanner';
+import DirectionToggle from '../shared/DirectionToggle';
+import LineRow from '../shared/LineRow';
+import Panel from '../shared/Panel';
+import PatternStop from '../shared/PatternStop';
+import PillButton from '../shared/PillButton';
+import SectionHeading from '../shared/SectionHeading';
+import { useDirection } from '../shared/useDirection';
+
+const LineRoute = ({ line, shapes, sources, firstDirection }) => {
+  const { t } = useText();
+  const navigation = useNavigation();
+  const { placeOf, listedStops, shapes: feedShapes } = useNetwork();
+  const { ways, direction, variants, setDirection } = useDirection(line, firstDirection);
+  const [chosenVariant, setChosenVariant] = useState(null);
+  const pattern = variants.includes(chosenVariant) ? chosenVariant : variants[0];
+
+  const openStop = useCallback(
+    (stopId) => navigation.navigate('StopDetail', { stopId, viaLineId: line.id }),
+    [navigation, line.id]
+  );
+  const openTimetable = () => navigation.navigate('Timetable', { lineId: line.id, direction });
+
+  const header = (
+    <>
+      <StatusBanner sources={sources} extras={[listedStops, feedShapes]} />
+      <LineRow line={line} />
+      <LineNotices routeIds={line.routeIds} />
+      <View style={layout.controls}>
+        <DirectionToggle
+          ways={ways}
+          direction={direction}
+          placeOf={placeOf}
+          onChange={setDirection}
+        />
+        <Panel>
+          {variants.length > 1 && (
+            <VariantField variants={variants} chosen={pattern} onChoose={setChosenVariant} />
+          )}
+          <RouteMap pattern={pattern} shapes={shapes} onStopPress={openStop} />
+        </Panel>
+      </View>
+      <SectionHeading title={t('line.stopCount', { count: pattern.stops.length })}>
+        <PillButton
+          look="filled"
+          icon="clock-outline"
+          label={t('timetable.title')}
+          onPress={openTimetable}
+        />
+      </SectionHeading>
+    </>
+  );
+
+  return (
+    <FlatList
+      data={pattern.stops}
+      keyExtractor={(stop, position) => `${position} ${stop.id}`}
+      ListHeaderComponent={header}
+      renderItem={({ item, index }) => (
+        <PatternStop
+          pattern={pattern}
+          position={index}
+          placeOf={placeOf}
+          onPress={() => openStop(item.id)}
+        />
+      )}
+      contentContainerStyle={layout.page}
+    />
+  );
+};
+
+export default LineRoute;

@@ -1,0 +1,28 @@
+import { useText } from '../../../i18n/useText';
+import { toggled } from '../../../transit/lines';
+import ChipRow from '../../shared/ChipRow';
+import PillButton from '../../shared/PillButton';
+
+const LineFilter = ({ lines, lineIds, onChange }) => {
+  const { t } = useText();
+  return (
+    <ChipRow>
+      <PillButton
+        label={t('stop.allLines')}
+        isSelected={lineIds.length === 0}
+        onPress={() => onChange([])}
+      />
+      {lines.map(({ id, code }) => (
+        <PillButton
+          key={id}
+          label={code}
+          spokenLabel={t('stop.filterBy', { code })}
+          isSelected={lineIds.includes(id)}
+          onPress={() => onChange(toggled(lineIds, id))}
+        />
+      ))}
+    </ChipRow>
+  );
+};
+
+export default LineFilter;

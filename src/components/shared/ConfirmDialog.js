@@ -1,0 +1,20 @@
+import DialogFrame from './DialogFrame';
+import PillButton from './PillButton';
+import { useText } from '../../i18n/useText';
+
+const ConfirmDialog = ({ title, body, confirmLabel, onConfirm, onClose }) => {
+  const { t } = useText();
+  const confirm = () => {
+    onClose();
+    onConfirm();
+  };
+  const actions = (
+    <>
+      <PillButton look="text" label={t('common.cancel')} onPress={onClose} />
+      <PillButton look="filled" label={confirmLabel} onPress={confirm} />
+    </>
+  );
+  return <DialogFrame title={title} body={body} onDismiss={onClose} actions={actions} />;
+};
+
+export default ConfirmDialog;
