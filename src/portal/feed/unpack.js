@@ -1,42 +1,51 @@
-import CRC32 from 'crc-32';
-import { UnzipInflate, UnzipPassThrough } from 'fflate';
+import { Inflate, deflateRaw } from 'pako';
 
 import { MAX_UNPACKED_BYTES } from './limits';
 import PortalError from '../PortalError';
 
-// Timetables pack very well: this much can hold a thousand rows.
-const STEP_BYTES = 1024;
+// Both come to about a thousand rows.
+const PACKED_STEP_BYTES = 4096;
+const PIECE_BYTES = 32768;
+
+const GZIP_HEADER = Uint8Array.of(0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff);
+
+const gzipTrailer = ({ checksum, size }) => {
+  const trailer = new DataView(new ArrayBuffer(8));
+  trailer.setUint32(0, checksum, true);
+  trailer.setUint32(4, size, true);
+  return new Uint8Array(trailer.buffer);
+};
 
 /**
- * Unpacks a zip entry a little at a time, as `{ bytes, fraction }`, so that no table is ever whole
- * in memory. The checksum is compared last: trust nothing until the iteration has ended.
+ * Unpacks a zip entry a piece at a time, as `{ bytes, fraction }`, so that no table is ever whole in
+ * memory. Damage may only show at the very end: trust nothing until the iteration is over.
+ *
+ * Zip and gzip hold the same data and checksum, and pako verifies the checksum of a gzip stream. So
+ * the entry is handed over between a gzip header and trailer.
  */
-export function* unpack({ name, isCompressed, checksum, packed, size }) {
-  const damaged = (cause) => new PortalError('malformed', `${name} is damaged`, { cause });
-  const ready = [];
-  const unpacker = isCompressed ? new UnzipInflate() : new UnzipPassThrough();
-  unpacker.ondata = (error, bytes) => {
-    if (error) throw damaged(error);
-    ready.push(bytes);
-  };
+export function* unpack(entry) {
+  const damaged = () => new PortalError('malformed', `${entry.name} is damaged`);
+  const packed = entry.isCompressed ? entry.data : deflateRaw(entry.data, { level: 0 });
+  const pieces = [];
+  const inflater = new Inflate({ chunkSize: PIECE_BYTES });
+  inflater.onData = (bytes) => pieces.push(bytes);
+  inflater.push(GZIP_HEADER);
 
-  let sizeSoFar = 0;
-  let checksumSoFar = 0;
-  for (let start = 0; start < packed.length; start += STEP_BYTES) {
-    const end = Math.min(start + STEP_BYTES, packed.length);
-    const fraction = end / packed.length;
-    unpacker.push(packed.subarray(start, end), end === packed.length);
-    for (const bytes of ready.splice(0)) {
-      sizeSoFar += bytes.length;
-      if (sizeSoFar > size) {
-        // The stated size was false, so judge by the rate so far rather than unpack any more.
-        if (sizeSoFar / fraction <= MAX_UNPACKED_BYTES) throw damaged();
-        throw new PortalError('tooLarge', `${name} is far larger than the zip says`);
-      }
-      checksumSoFar = CRC32.buf(bytes, checksumSoFar);
-      yield { bytes, fraction };
+  let read = 0;
+  let unpacked = 0;
+  while (!inflater.ended) {
+    inflater.push(packed.subarray(read, read + PACKED_STEP_BYTES));
+    read += PACKED_STEP_BYTES;
+    if (read >= packed.length) inflater.push(gzipTrailer(entry), true);
+    if (inflater.err) throw damaged();
+
+    const fraction = Math.min(read / packed.length, 1);
+    for (const bytes of pieces) unpacked += bytes.length;
+    if (unpacked > entry.size) {
+      // The stated size was false, so judge by the rate so far rather than unpack any more.
+      if (unpacked / fraction <= MAX_UNPACKED_BYTES) throw damaged();
+      throw new PortalError('tooLarge', `${entry.name} is far larger than the zip says`);
     }
+    for (const bytes of pieces.splice(0)) yield { bytes, fraction };
   }
-  // crc-32 gives a signed number, and the zip an unsigned one.
-  if (sizeSoFar !== size || checksumSoFar >>> 0 !== checksum) throw damaged();
 }

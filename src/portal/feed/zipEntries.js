@@ -1,6 +1,6 @@
-// fflate does the unpacking, but it neither checks nor reveals a zip's checksums, and a damaged
-// table often unpacks into plausible times. So the directory that holds them is read here.
-// The offsets are those of PKWARE's APPNOTE.TXT.
+// A damaged table often unpacks into plausible times, and only the zip's checksums can tell. fflate
+// neither checks nor reveals them, so the directory that holds them is read here. The offsets are
+// those of the zip format's specification (APPNOTE.TXT).
 /* global TextDecoder */
 import PortalError from '../PortalError';
 
@@ -43,12 +43,12 @@ const readEntry = (zip, record) => {
     name,
     isCompressed: record.short(10) !== STORED,
     checksum: record.long(16),
-    packed: zip.subarray(start, start + record.long(20)),
+    data: zip.subarray(start, start + record.long(20)),
     size: record.long(24),
   };
 };
 
-/** The files in a zip, still packed: `[{ name, isCompressed, checksum, packed, size }]`. */
+/** The files in a zip, still packed: `[{ name, isCompressed, checksum, data, size }]`. */
 export const listZipEntries = (zip) => {
   const endRecord = findEndRecord(zip);
   const entries = [];
