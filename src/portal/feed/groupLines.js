@@ -23,5 +23,9 @@ export const groupLines = (routes, patterns) => {
 /** The busiest variant stands for the line, less a remark such as "(Directo)" that sets it apart. */
 const describeLine = (variants) => {
   const { line } = variants.reduce((best, next) => (next.tripCount > best.tripCount ? next : best));
-  return variants.length === 1 ? line : { ...line, name: line.name.replace(CLOSING_REMARKS, '') };
+  const name = line.name.replace(CLOSING_REMARKS, '');
+  const remarks = line.name.slice(name.length);
+  return variants.every((variant) => variant.line.name.endsWith(remarks))
+    ? line
+    : { ...line, name };
 };

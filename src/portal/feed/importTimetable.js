@@ -7,6 +7,16 @@ import { readStops } from './readStops';
 import { readCalls, readTrips } from './readTrips';
 import PortalError from '../PortalError';
 
+// Every report can redraw the screen, on the thread that the import needs.
+const byWholePercent = (onProgress) => {
+  let reported = 0;
+  return (fraction) => {
+    const percent = Math.floor(fraction * 100);
+    if (percent > reported) onProgress?.(percent / 100);
+    reported = percent;
+  };
+};
+
 /**
  * One consortium's timetable, in the stored form that `openNetwork` takes, from the zipped GTFS
  * feed. It rejects with a PortalError, or with the signal's reason once that is aborted.
@@ -17,7 +27,8 @@ export const importTimetable = async (zipBytes, consortiumId, { signal, onProgre
   const { routes, routeIndexes } = await readRoutes(feed);
   const { services, serviceIndexes, localHolidays } = await readServices(feed);
   const tripById = await readTrips(feed, routeIndexes, serviceIndexes);
-  await readCalls(feed, tripById, stopIndexes, onProgress);
+  // The calls are most of the work, so their progress stands for the whole.
+  await readCalls(feed, tripById, stopIndexes, byWholePercent(onProgress));
 
   const patterns = await groupPatterns(tripById.values(), feed.pace);
   if (patterns.length === 0) {

@@ -1,7 +1,7 @@
 /* global performance */
 
 // A pause can cost a whole frame on React Native, so they are spaced by time and not by work done.
-const STRETCH_MS = 25;
+const STRETCH_MS = 20;
 
 /**
  * Long work awaits the returned function between small steps. It lets touches and drawing through

@@ -24,7 +24,6 @@ const gzipTrailer = ({ checksum, size }) => {
  * the entry is handed over between a gzip header and trailer.
  */
 export function* unpack(entry) {
-  const damaged = () => new PortalError('malformed', `${entry.name} is damaged`);
   const packed = entry.isCompressed ? entry.data : deflateRaw(entry.data, { level: 0 });
   const pieces = [];
   const inflater = new Inflate({ chunkSize: PIECE_BYTES });
@@ -37,15 +36,16 @@ export function* unpack(entry) {
     inflater.push(packed.subarray(read, read + PACKED_STEP_BYTES));
     read += PACKED_STEP_BYTES;
     if (read >= packed.length) inflater.push(gzipTrailer(entry), true);
-    if (inflater.err) throw damaged();
 
     const fraction = Math.min(read / packed.length, 1);
     for (const bytes of pieces) unpacked += bytes.length;
-    if (unpacked > entry.size) {
-      // The stated size was false, so judge by the rate so far rather than unpack any more.
-      if (unpacked / fraction <= MAX_UNPACKED_BYTES) throw damaged();
+    // An entry that outgrows its stated size is judged by its rate so far, not unpacked to the end.
+    const outgrown = unpacked > entry.size;
+    if (outgrown && unpacked / fraction > MAX_UNPACKED_BYTES) {
       throw new PortalError('tooLarge', `${entry.name} is far larger than the zip says`);
     }
+    if (outgrown || inflater.err) throw new PortalError('malformed', `${entry.name} is damaged`);
+
     for (const bytes of pieces.splice(0)) yield { bytes, fraction };
   }
 }
