@@ -25,9 +25,9 @@ const ridesAlong = (pattern, { lanesOf, from, until }, { origin, destination }) 
 };
 
 /** The journeys on one trip from stop to stop that arrive nearest to the chosen time. */
-export const directJourneys = ({ forward }, request) => {
+export const directJourneys = (network, { forward }, request) => {
   if (!request.origin.stops || !request.destination.stops) return [];
-  const journeys = [...patternsAt(request.origin.stops)]
+  const journeys = patternsAt(network, request.origin.stops)
     .flatMap((pattern) => ridesAlong(pattern, forward, request))
     .map((ride) => journeyOf([ride]))
     .sort(byArrival);

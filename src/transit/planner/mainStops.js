@@ -1,4 +1,3 @@
-import { patternsAt } from './searchRounds';
 import { metresBetween } from '../distance';
 import { nearestWithin } from '../nearest';
 
@@ -64,8 +63,9 @@ export const mainStops = (stops) => {
   if (stops.length === 0) return [];
   const town = new Set(stops);
   const centre = centreOf(stops);
+  const patterns = new Set(stops.flatMap(({ calls }) => calls.map(({ pattern }) => pattern)));
   const tripsChoosing = new Map();
-  for (const pattern of patternsAt(stops)) {
+  for (const pattern of patterns) {
     for (const choices of waysOutAndIn(pattern, town)) {
       const stop = bestStop(choices, centre);
       tripsChoosing.set(stop, (tripsChoosing.get(stop) ?? 0) + pattern.trips.length);

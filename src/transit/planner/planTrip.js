@@ -29,7 +29,7 @@ const worthwhileIndirect = (candidates, direct, walk) => {
  */
 export const planTrip = (network, request) => {
   const search = openSearch(network, request);
-  const direct = directJourneys(search, request);
+  const direct = directJourneys(network, search, request);
   const { metres, minutes } = walkBetweenEnds(request.origin, request.destination);
   const walk = { metres, minutes };
 

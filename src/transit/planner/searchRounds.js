@@ -11,20 +11,25 @@ export const CHANGE_MINUTES = 3;
 
 const NEVER = 2 ** 30 - 1;
 
-export const patternsAt = (stops) => {
-  const patterns = new Set();
+/** Each pattern that calls at any of the stops, once. Flags are much quicker than a Set. */
+export const patternsAt = (network, stops) => {
+  const isListed = new Uint8Array(network.patterns.length);
+  const patterns = [];
   for (const stop of stops) {
-    for (const { pattern } of stop.calls) patterns.add(pattern);
+    for (const { pattern } of stop.calls) {
+      if (!isListed[pattern.index]) patterns.push(pattern);
+      isListed[pattern.index] = 1;
+    }
   }
   return patterns;
 };
 
 /** A time for each stop, by its index, with the stops whose time this round has improved. */
-const carryOver = (times) => ({ times: times.slice(), improved: new Set() });
+const carryOver = (before) => ({ before, times: before.slice(), improved: [] });
 
-const improve = ({ times, improved }, stop, time) => {
+const improve = ({ before, times, improved }, stop, time) => {
+  if (times[stop.index] === before[stop.index]) improved.push(stop);
   times[stop.index] = time;
-  improved.add(stop);
 };
 
 const rideLane = ({ stops, canBoard, canAlight, runs }, ready, alighted, until) => {
@@ -54,10 +59,7 @@ const takeWalks = (walks, setOffAt, ready) => {
  */
 export const searchRounds = (network, search, maxRides = MAX_RIDES) => {
   const { lanesOf, walksFrom, startWalks, finishWalks } = search;
-  const unreached = {
-    times: new Int32Array(network.stops.length).fill(NEVER),
-    improved: new Set(),
-  };
+  const unreached = carryOver(new Int32Array(network.stops.length).fill(NEVER));
   const rounds = [];
   let previous = { ready: unreached, alighted: unreached };
   let best = null;
@@ -73,7 +75,7 @@ export const searchRounds = (network, search, maxRides = MAX_RIDES) => {
     const until = best?.time ?? search.until;
     // The last ride is of use only if it passes the finish.
     const stops = rides === maxRides ? finishWalks.map(({ to }) => to) : ready.improved;
-    for (const pattern of patternsAt(stops)) {
+    for (const pattern of patternsAt(network, stops)) {
       for (const lane of lanesOf(pattern)) rideLane(lane, ready, alighted, until);
     }
 
