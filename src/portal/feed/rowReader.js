@@ -1,4 +1,3 @@
-/* global TextDecoder */
 import { parseLines } from './csv';
 import PortalError from '../PortalError';
 

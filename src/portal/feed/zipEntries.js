@@ -1,7 +1,6 @@
 // A damaged table often unpacks into plausible times, and only the zip's checksums can tell. fflate
 // neither checks nor reveals them, so the directory that holds them is read here. The offsets are
 // those of the zip format's specification (APPNOTE.TXT).
-/* global TextDecoder */
 import PortalError from '../PortalError';
 
 const END_RECORD = { signature: 0x06054b50, length: 22 };
