@@ -1,7 +1,10 @@
 import { fallsOn, isHoliday, isPublishedOn } from './calendar';
 import { DAY_MINUTES, FRIDAY, SATURDAY, weekdayOf } from './days';
 
-export const isNightTrip = (trip) => trip.minutes[0] >= DAY_MINUTES;
+// The first of a weekend's night buses can leave before midnight.
+const NIGHT_STARTS = 23 * 60;
+
+const isNightTrip = (trip) => trip.minutes[0] > NIGHT_STARTS;
 
 export const nightRouteIds = (network) => [
   ...new Set(
@@ -34,10 +37,15 @@ export const noteOn = (network, notesByRoute, trip, day) => {
 const isEve = (network, day) =>
   [FRIDAY, SATURDAY].includes(weekdayOf(day)) || isHoliday(network, day + 1);
 
-/** The feed runs some night buses all week that their notes limit to the eves of days off. */
-export const isInDoubtWithoutNotes = (network, trip, day) =>
-  isNightTrip(trip) && !isEve(network, day);
+export const limitsSomeNights = (rows) =>
+  rows.some(({ notes }) => notes.some((note) => note.eveNightsOnly));
 
+/** Until its route's notes arrive, a midweek bus after midnight may turn out not to run. */
+export const isInDoubtWithoutNotes = (network, trip, day) =>
+  trip.minutes[0] >= DAY_MINUTES && !isEve(network, day);
+
+/** The feed runs some night buses all week that their notes limit to the eves of days off. */
 export const isRuledOutByNote = (network, trip, day) =>
-  isInDoubtWithoutNotes(network, trip, day) &&
+  trip.pattern.route.id in network.nightNotes &&
+  !isEve(network, day) &&
   Boolean(noteOn(network, network.nightNotes, trip, day)?.eveNightsOnly);

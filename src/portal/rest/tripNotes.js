@@ -4,7 +4,7 @@ import { foldText } from '../../transit/foldText';
 
 // "Pervio" is the operator's own slip for "previo".
 const EVE_NIGHTS_ONLY =
-  /(^|solo .*)viernes sabados? y (previos?|pervios?|visperas?)( de| a)? festivos?/;
+  /(^|solo .*)viernes sabados? y (previos?|pervios?|visperas?)( de| a)? festivos?|se realizara los viernes y sabados/;
 // Only a whole sentence becomes the icon: "adaptado a PMR con protocolo" keeps its words.
 const STEP_FREE = /(^|\. ?)(servicio )?adaptad[oa] a PMR(\. ?|$)/i;
 

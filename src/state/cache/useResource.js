@@ -30,15 +30,17 @@ export const useResource = (resource, options) => {
   );
 };
 
-/** The data of one resource for each id, keyed by id. Those that have not arrived are left out. */
-export const useResourcesById = (ids, resourceOf) => {
+/** The data of one resource for each id, keyed by id. It holds what has arrived and `isWanted`. */
+export const useResourcesById = (ids, resourceOf, isWanted = () => true) => {
   const services = useServices();
   const consortium = useConsortium();
   return useQueries({
     queries: ids.map((id) => storedQuery(services, consortium.id, resourceOf(id))),
     combine: (results) =>
       Object.fromEntries(
-        results.flatMap(({ data }, at) => (data ? [[ids[at], data.payload]] : []))
+        results.flatMap(({ data }, at) =>
+          data && isWanted(data.payload) ? [[ids[at], data.payload]] : []
+        )
       ),
   });
 };

@@ -4,7 +4,7 @@ import { NetworkContext } from './NetworkContext';
 import { TIMETABLE, networkOf, shapesAfter } from './feedResources';
 import { openNetwork } from '../../transit/network';
 import { createPlaceFinder } from '../../transit/places';
-import { nightRouteIds } from '../../transit/tripNotes';
+import { limitsSomeNights, nightRouteIds } from '../../transit/tripNotes';
 import { useResource, useResourcesById } from '../cache/useResource';
 import { LISTED_STOPS, NIGHT_CUT_OFF, tripNotes } from '../resources';
 
@@ -18,7 +18,8 @@ const useRefinedNetwork = (timetable) => {
   }, [timetable, portalCutOff]);
 
   const routeIds = useMemo(() => (network ? nightRouteIds(network) : []), [network]);
-  const nightNotes = useResourcesById(routeIds, tripNotes);
+  // Other notes are left out, since each change here has every day's trips worked out again.
+  const nightNotes = useResourcesById(routeIds, tripNotes, limitsSomeNights);
   return useMemo(() => network && { ...network, nightNotes }, [network, nightNotes]);
 };
 
