@@ -21,7 +21,6 @@ module.exports = {
     package: 'app.enunsalto',
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
-      monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_GREEN,
     },
     // A backup would take favourites and card reads off the phone.

@@ -46,7 +46,12 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Not in Hermes.' }],
     },
     languageOptions: {
-      globals: { AbortController: 'readonly', TextDecoder: 'readonly', TextEncoder: 'readonly' },
+      globals: {
+        AbortController: 'readonly',
+        performance: 'readonly',
+        TextDecoder: 'readonly',
+        TextEncoder: 'readonly',
+      },
     },
     settings: { 'import/ignore': ['node_modules'] },
   },

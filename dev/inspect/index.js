@@ -4,14 +4,11 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import plannerQuestions from './plannerQuestions';
-import timetableQuestions from './timetableQuestions';
+import { QUESTIONS } from './questions';
 import { findConsortium } from '../../src/data/findConsortium';
 import { importTimetable } from '../../src/portal/feed/importTimetable';
 import { openNetwork } from '../../src/transit/network';
 import { remember } from '../../src/transit/remember';
-
-const QUESTIONS = { ...timetableQuestions, ...plannerQuestions };
 
 const readFeed = (portalFolder) => {
   const file = portalFolder && path.join(portalFolder, 'gtfs.zip');

@@ -6,16 +6,21 @@ const GREY = '#4B514E';
 
 const GROUND = `<rect width="100" height="100" fill="${GREEN}"/>`;
 
-const hop = (
-  scale
-) => `<g transform="translate(50 50) scale(${scale}) translate(-50 -50)" fill="none" stroke-linecap="round">
-  <path d="M27 52C32 19 68 19 73 52" stroke="${YELLOW}" stroke-width="8"/>
-  <circle cx="26" cy="68" r="7" stroke="white" stroke-width="5"/>
-  <circle cx="74" cy="68" r="9.5" fill="white"/></g>`;
+const LEAPING_BUS = `
+  <path d="M20 79Q50 55 80 79" fill="none" stroke="${YELLOW}" stroke-width="4" stroke-linecap="round" stroke-dasharray="0 8.25"/>
+  <circle cx="20" cy="79" r="5" fill="${YELLOW}"/><circle cx="80" cy="79" r="5" fill="${YELLOW}"/>
+  <g transform="rotate(-12 50 38)">
+    <path d="M25 21H70Q78 21 79 30L80 45Q80 50 75 50H25Q20 50 20 45V26Q20 21 25 21Z" fill="white"/>
+    <path d="M26 27H35V36H26ZM40 27H49V36H40ZM54 27H63V36H54ZM68 27H71Q74 27 74.3 31L75 39H68Z" fill="${GREEN}" stroke="${GREEN}" stroke-width="1.5" stroke-linejoin="round"/>
+    <g fill="white" stroke="${GREEN}" stroke-width="2.5"><circle cx="34" cy="50" r="6"/><circle cx="66" cy="50" r="6"/></g>
+  </g>`;
+
+const hop = (scale) =>
+  `<g transform="translate(50 50) scale(${scale}) translate(-50 -50)">${LEAPING_BUS}</g>`;
 
 export const MARKS = {
-  icon: { size: 1024, svg: GROUND + hop(1) },
-  'adaptive-icon': { size: 1024, svg: hop(0.66) },
+  icon: { size: 1024, svg: GROUND + hop(0.95) },
+  'adaptive-icon': { size: 1024, svg: hop(0.62) },
   splash: { size: 512, svg: hop(1) },
   mark: { size: 192, svg: GROUND + hop(0.85) },
 };
@@ -38,7 +43,7 @@ const clusters = [3, 5, 10, 25, 50, 100].map((count, step) => [
 
 export const PINS = {
   stop: disc(10, 'white', GREY, 5),
-  routeStop: disc(3.5, 'white', GREY, 2),
+  routeStop: disc(2.75, 'white', GREY, 1),
   selected: disc(14, YELLOW, GREY, 3) + disc(5, GREY, 'none', 0),
   favourite: `<polygon points="${starPoints.join(' ')}" fill="${YELLOW}" stroke="${GREY}" stroke-width="2.5" stroke-linejoin="round"/>`,
   salesPoint: `<rect x="10" y="10" width="28" height="28" rx="8" fill="${GREEN}" stroke="white" stroke-width="2"/>${label('€', 17)}`,

@@ -22,16 +22,16 @@ const commuter = async (rider) => {
   await search('guillena av');
   await shoot('search');
   await press(/Guillena.*Sevilla/, t('favourites.add'), t('common.back'));
-  await search('plaza armas', /Plaza De Armas/);
+  await search('plaza armas', /Plaza de Armas/);
   await press(t('favourites.add'));
   await shoot('stop');
-  await press(t('common.back'), t('common.back'), /^Edit.*Plaza De Armas/);
+  await press(t('common.back'), t('common.back'), /^Edit.*Plaza de Armas/);
   await type(t('favourites.nickname'), 'Trabajo');
   await press(/^M-177/);
   await shoot('favourite');
   await press(t('common.save'));
   await shoot('home');
-  await plan(rider, ['guillena', /^Guillena,/], ['plaza armas', /Plaza De Armas/]);
+  await plan(rider, ['guillena', /^Guillena,/], ['plaza armas', /Plaza de Armas/]);
   await shoot('planner');
   await press(t('planner.swap'));
   await shoot('planner-back');
@@ -100,7 +100,7 @@ export const WALKS = {
   tourist: { now: '2026-10-10T11:05+02:00', steps: tourist },
   catamaran: { now: '2026-10-05T09:10+02:00', steps: catamaran },
   night: { now: '2026-10-10T00:20+02:00', steps: stopIn(3, 'granada', /Granada/) },
-  holiday: { now: '2026-10-12T21:40+02:00', steps: stopIn(1, 'plaza armas', /Plaza De Armas/) },
+  holiday: { now: '2026-10-12T21:40+02:00', steps: stopIn(1, 'plaza armas', /Plaza de Armas/) },
   expired: { now: '2027-01-07T09:00+01:00', steps: expired },
   ...SAMPLE_WALKS,
 };

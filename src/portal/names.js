@@ -14,6 +14,12 @@ export const softenCapitals = (name) => {
     .replace(SMALL_WORDS, (word) => word.toLowerCase());
 };
 
+const CONNECTORS = / (De( La| Las| Los)?|Del|Y)(?= )/g;
+
+/** The feed capitalises every word and pads brackets: "Plaza De Armas ( Norte )". */
+const tidyName = (name) =>
+  name.replace(CONNECTORS, (words) => words.toLowerCase()).replace(/(\() | (\))/g, '$1$2');
+
 // I is "ida" (outbound) and V is "vuelta" (return).
 const SIDE_MARKER = /([ -]*\( ?(I|V|Ida|Vuelta) ?\)|[ -]+(V|Ida)|-I)+$/i;
 const BARE_I = / I$/;
@@ -25,7 +31,7 @@ const LOWERED_NUMERAL = /\b(Ii|Iii|Iv|Vi|Vii|Viii|Xii|Xiii|Xxiii)\b/g;
  */
 export const riderStopNames = (portalNames) => {
   const names = portalNames.map((name) =>
-    softenCapitals(cleanText(name))
+    tidyName(softenCapitals(cleanText(name)))
       .replace(SIDE_MARKER, '')
       .replace(LOWERED_NUMERAL, (numeral) => numeral.toUpperCase())
   );
@@ -42,5 +48,9 @@ export const identifyLine = (consortiumId, portalCode, portalName) => {
   const opening = consortiumId === SEVILLE && fullName.match(OPENING_CODE);
   const [code, name] = opening ? opening.slice(1) : [cleanText(portalCode), fullName];
   // Evenly spaced dashes let a long name wrap between its towns. "A-49" is a road and stays whole.
-  return { id: `${consortiumId}_${code}`, code, name: name.replace(/ ?- ?(?=[^\d ])/g, ' - ') };
+  return {
+    id: `${consortiumId}_${code}`,
+    code,
+    name: tidyName(name).replace(/ ?- ?(?=[^\d ])/g, ' - '),
+  };
 };

@@ -21,7 +21,7 @@ const LINE_COLORS = [
 const TEXT_COLORS = LINE_COLORS.map(textOn);
 
 const indexOf = (code) =>
-  [...code].reduce((hash, letter) => (hash * 31 + letter.charCodeAt(0)) % LINE_COLORS.length, 0);
+  [...code].reduce((hash, letter) => (hash * 11 + letter.charCodeAt(0)) % LINE_COLORS.length, 0);
 
 export const lineColor = (code) => LINE_COLORS[indexOf(code)];
 

@@ -1,5 +1,6 @@
 import { foldText } from './foldText';
 import { remember } from './remember';
+import { tripsOf } from './stopLines';
 
 const SPELLINGS = [
   'avenida avda avd av',
@@ -22,14 +23,12 @@ const toSearchText = (text) => {
 export const indexByText = (items, textOf) =>
   items.map((item) => ({ item, text: toSearchText(textOf(item)) }));
 
-const tripCount = (stop) => stop.calls.reduce((sum, { pattern }) => sum + pattern.trips.length, 0);
-
 /** Search indexes of a network's stops and of their towns, the busiest first. */
 export const indexStops = (stops, placeOf) => {
   const townTexts = new Map();
   const townTextOf = ({ town }) => (town ? remember(townTexts, town, toSearchText) : '');
   const indexedStops = stops
-    .map((stop) => ({ stop, trips: tripCount(stop) }))
+    .map((stop) => ({ stop, trips: tripsOf(stop.calls) }))
     .sort((a, b) => b.trips - a.trips)
     .map(({ stop }) => ({ item: stop, text: toSearchText(stop.name) + townTextOf(placeOf(stop)) }));
   return { stops: indexedStops, towns: [...townTexts].map(([item, text]) => ({ item, text })) };

@@ -10,7 +10,7 @@ import { useTrip } from '../../state/trip/TripContext';
 import { useRideFacts } from '../../state/trip/useRideFacts';
 import { useToday } from '../../state/useNow';
 import layout from '../../styles/layout';
-import { minutesOf, stepsOf } from '../../transit/journeySteps';
+import { minutesTaken, stepsOf } from '../../transit/planner/journeys';
 import LineNotices from '../connected/LineNotices';
 import StatusBanner from '../connected/StatusBanner';
 import Footnote from '../shared/Footnote';
@@ -41,7 +41,7 @@ const Journey = ({ navigation }) => {
     navigation.navigate('LineDetail', { lineId: line.id, direction });
 
   const renderStep = (step, index) => {
-    const duration = format.duration(minutesOf(step));
+    const duration = format.duration(minutesTaken(step));
     if (step.kind === 'ride') {
       return (
         <RideStep

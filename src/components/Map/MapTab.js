@@ -53,7 +53,7 @@ const MapTab = ({ navigation, route }) => {
   };
 
   const listNearest = () => {
-    select(null);
+    show(null, rider.position);
     setWantsNearest(true);
     rider.findPosition();
   };

@@ -24,11 +24,12 @@ export const useMapFocus = ({ places, kind, position }) => {
     if (position && !hasCentred.current && isInArea(consortium, position)) centreOn(position);
   }, [position, consortium, centreOn]);
 
+  /** Selects a place, or none, and moves to it or to another point. */
   const show = useCallback(
-    (place) => {
+    (place, point = place) => {
       select(place);
-      // A little to the south, which lifts the pin clear of the sheet.
-      centreOn({ lat: place.lat - STREET_SPAN / 4, lng: place.lng });
+      // A little to the south, which lifts the point clear of the sheet.
+      centreOn({ lat: point.lat - STREET_SPAN / 4, lng: point.lng });
     },
     [centreOn]
   );

@@ -11,6 +11,7 @@ import layout from '../../styles/layout';
 import LineNotices from '../connected/LineNotices';
 import Callout from '../shared/Callout';
 import Footnote from '../shared/Footnote';
+import ListRow from '../shared/ListRow';
 import Message from '../shared/Message';
 import SectionHeading from '../shared/SectionHeading';
 
@@ -27,18 +28,21 @@ const PlanResults = ({ plan }) => {
     setOpenJourney(journey);
     navigation.navigate('Journey');
   };
-  const cardsOf = (some) => (
-    <View style={layout.controls}>
-      {some.map((journey, index) => (
-        <JourneyCard
-          key={index}
-          journey={journey}
-          today={today}
-          factsOf={factsOf}
-          onPress={() => open(journey)}
-        />
-      ))}
-    </View>
+  const renderSection = (title, some) => (
+    <>
+      <SectionHeading title={title} />
+      <View style={layout.controls}>
+        {some.map((journey, index) => (
+          <JourneyCard
+            key={index}
+            journey={journey}
+            today={today}
+            factsOf={factsOf}
+            onPress={() => open(journey)}
+          />
+        ))}
+      </View>
+    </>
   );
 
   return (
@@ -53,20 +57,20 @@ const PlanResults = ({ plan }) => {
             })}
           />
         )}
-        {!whyEmpty && <LineNotices routeIds={routeIds} at={journeys[0].departAt} />}
+        {direct.length === 0 && !whyEmpty && (
+          <ListRow icon="information-outline" title={t('planner.noDirect')} />
+        )}
+        {journeys.length > 0 && <LineNotices routeIds={routeIds} at={journeys[0].departAt} />}
       </View>
-      {whyEmpty ? (
+      {whyEmpty && (
         <Message
           icon="map-marker-question-outline"
           title={t('planner.noDirect')}
           body={t(`planner.whyEmpty.${whyEmpty}`)}
         />
-      ) : (
-        <SectionHeading title={direct.length > 0 ? t('planner.direct') : t('planner.noDirect')} />
       )}
-      {direct.length > 0 && cardsOf(direct)}
-      {indirect.length > 0 && <SectionHeading title={t('planner.indirect')} />}
-      {cardsOf(indirect)}
+      {direct.length > 0 && renderSection(t('planner.direct'), direct)}
+      {indirect.length > 0 && renderSection(t('planner.indirect'), indirect)}
       {hasFares && <Footnote>{t('fares.perRide')}</Footnote>}
     </>
   );

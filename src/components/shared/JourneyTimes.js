@@ -6,8 +6,8 @@ import { spoken } from '../../i18n/joinParts';
 import { useText } from '../../i18n/useText';
 import layout from '../../styles/layout';
 import spacing from '../../styles/spacing';
-import { minutesOf } from '../../transit/journeySteps';
 import { wallClockAt } from '../../transit/madridTime';
+import { minutesTaken } from '../../transit/planner/journeys';
 
 const dayRemarks = ({ departAt, arriveAt }, today, { t, format }) => {
   const { day } = wallClockAt(departAt);
@@ -23,7 +23,7 @@ export const spokenTimes = (journey, today, text) => {
     from: format.time(journey.departAt),
     to: format.time(journey.arriveAt),
   });
-  return spoken(times, ...dayRemarks(journey, today, text), format.duration(minutesOf(journey)));
+  return spoken(times, ...dayRemarks(journey, today, text), format.duration(minutesTaken(journey)));
 };
 
 /** When a journey leaves and arrives, how long it takes, and its day when that is not today. */
@@ -43,7 +43,7 @@ const JourneyTimes = ({ journey, today }) => {
         </Tag>
       ))}
       <Text variant="titleMedium" style={styles.duration}>
-        {format.duration(minutesOf(journey))}
+        {format.duration(minutesTaken(journey))}
       </Text>
     </View>
   );

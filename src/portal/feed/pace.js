@@ -1,5 +1,3 @@
-/* global performance */
-
 // A pause can cost a whole frame on React Native, so they are spaced by time and not by work done.
 const STRETCH_MS = 20;
 

@@ -1,6 +1,6 @@
 import { destinationOf } from '../../transit/destination';
 import { fareOfRide } from '../../transit/fares';
-import { ridesOf } from '../../transit/journeySteps';
+import { ridesOf } from '../../transit/planner/journeys';
 import { useNetwork } from '../network/NetworkContext';
 import { useJumpFares } from '../useFares';
 import { useTripNotes } from '../useTripNotes';

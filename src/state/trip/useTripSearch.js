@@ -17,7 +17,7 @@ const answer = ({ draft, time, position }, network, placeOf) => {
 
   const request = { origin, destination, time, arriveBy: draft.arriveBy };
   const plan = planTrip(network, request);
-  const isEmpty = plan.direct.length + plan.indirect.length === 0;
+  const isEmpty = plan.direct.length + plan.indirect.length === 0 && !plan.walk;
   return { plan: { ...plan, whyEmpty: isEmpty ? whyNoJourney(network, request) : null } };
 };
 

@@ -28,10 +28,21 @@ export const journeyOf = (legs) => ({
   legs,
 });
 
-export const changesOf = ({ legs }) => legs.filter(({ kind }) => kind === 'ride').length - 1;
+export const ridesOf = ({ legs }) => legs.filter(({ kind }) => kind === 'ride');
+
+export const changesOf = (journey) => ridesOf(journey).length - 1;
 
 export const metresWalked = ({ legs }) => legs.reduce((sum, { metres = 0 }) => sum + metres, 0);
 
 export const minutesTaken = ({ departAt, arriveAt }) => (arriveAt - departAt) / MINUTE_MS;
 
 export const byArrival = (a, b) => a.arriveAt - b.arriveAt || b.departAt - a.departAt;
+
+/** A journey's legs, with a 'wait' wherever one ends before the next starts. */
+export const stepsOf = ({ legs }) =>
+  legs.flatMap((leg, index) => {
+    const readyAt = legs[index - 1]?.arriveAt ?? leg.departAt;
+    return readyAt < leg.departAt
+      ? [{ kind: 'wait', departAt: readyAt, arriveAt: leg.departAt }, leg]
+      : [leg];
+  });

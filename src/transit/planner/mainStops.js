@@ -1,5 +1,6 @@
 import { metresBetween } from '../distance';
 import { nearestWithin } from '../nearest';
+import { tripsOf } from '../stopLines';
 
 // How far from the centre a main stop may be. A city's terminals lie all around its old town.
 const CENTRAL_METRES = 800;
@@ -11,10 +12,6 @@ const MIN_CALLS_TO_SERVE = 4;
 // The share of a stop's trips for which it must be the best stop in town.
 const MIN_SHARE = 0.1;
 
-const sumOf = (items, amountOf) => items.reduce((sum, item) => sum + amountOf(item), 0);
-
-const tripsOf = (calls) => sumOf(calls, ({ pattern }) => pattern.trips.length);
-
 const isEnd = ({ pattern, position }) => position === 0 || position === pattern.stops.length - 1;
 
 const tripsEndingAt = (stop) => tripsOf(stop.calls.filter(isEnd));
@@ -24,7 +21,7 @@ const centreOf = (stops) => {
   // The root lets well served streets count for more without one road outweighing the town.
   const weighted = stops.map((stop) => ({ stop, weight: Math.sqrt(tripsOf(stop.calls)) }));
   const remotenessOf = (from) =>
-    sumOf(weighted, ({ stop, weight }) => weight * metresBetween(from, stop));
+    weighted.reduce((sum, { stop, weight }) => sum + weight * metresBetween(from, stop), 0);
   const inner = weighted
     .map((each) => ({ ...each, remoteness: remotenessOf(each.stop) }))
     .sort((a, b) => a.remoteness - b.remoteness)

@@ -1,4 +1,5 @@
 import { metresBetween } from '../distance';
+import { createGrid } from '../grid';
 import { remember } from '../remember';
 
 export const MAX_WALK_METRES = 1000;
@@ -6,37 +7,20 @@ export const MAX_WALK_METRES = 1000;
 // Slower than people walk, because streets are longer than the straight line.
 const METRES_PER_MINUTE = 60;
 
-// Wider than the longest walk anywhere in Spain, so a walk ends in its own cell or one beside it.
-const CELL_DEGREES = 0.0125;
-const CELLS_PER_ROW = 360 / CELL_DEGREES;
-const CELLS_AROUND = [-CELLS_PER_ROW, 0, CELLS_PER_ROW].flatMap((row) => [row - 1, row, row + 1]);
-
-const cellOf = ({ lat, lng }) =>
-  Math.floor(lat / CELL_DEGREES) * CELLS_PER_ROW + Math.floor(lng / CELL_DEGREES);
-
-const groupByCell = ({ stops }) => {
-  const cells = new Map();
-  for (const stop of stops) remember(cells, cellOf(stop), () => []).push(stop);
-  return cells;
-};
-
 const walkBetween = (from, to) => {
   const metres = metresBetween(from, to);
   return { from, to, metres, minutes: Math.ceil(metres / METRES_PER_MINUTE) };
 };
 
-const cellsByNetwork = new WeakMap();
+const gridByNetwork = new WeakMap();
 
 const findWalks = (network, place) => {
-  const cells = remember(cellsByNetwork, network, groupByCell);
-  const walks = [];
-  for (const offset of CELLS_AROUND) {
-    for (const stop of cells.get(cellOf(place) + offset) ?? []) {
-      const walk = walkBetween(place, stop);
-      if (walk.metres <= MAX_WALK_METRES) walks.push(walk);
-    }
-  }
-  return walks;
+  const around = remember(gridByNetwork, network, ({ stops }) =>
+    createGrid(stops, MAX_WALK_METRES)
+  );
+  return around(place)
+    .map((stop) => walkBetween(place, stop))
+    .filter(({ metres }) => metres <= MAX_WALK_METRES);
 };
 
 const walksByNetwork = new WeakMap();

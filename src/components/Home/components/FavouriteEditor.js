@@ -35,7 +35,7 @@ const FavouriteEditor = ({ favourite, lines, onSave, onRemove }) => {
           label={t('favourites.nickname')}
           aria-label={t('favourites.nickname')}
           placeholder={t('favourites.nicknameHint')}
-          defaultValue={favourite.nickname}
+          defaultValue={favourite.nickname ?? ''}
           onChangeText={setNickname}
           maxLength={40}
           style={layout.gutter}

@@ -8,8 +8,8 @@ import layout from '../../../styles/layout';
 import { lineColor } from '../../../styles/lineColors';
 import sizes from '../../../styles/sizes';
 import spacing from '../../../styles/spacing';
-import { minutesOf } from '../../../transit/journeySteps';
 import { instantAt } from '../../../transit/madridTime';
+import { minutesTaken } from '../../../transit/planner/journeys';
 import IconText from '../../shared/IconText';
 import LineBadge from '../../shared/LineBadge';
 import Panel from '../../shared/Panel';
@@ -29,7 +29,7 @@ const RideStep = ({ ride, destination, fare, note, placeOf, onStopPress, onLineP
   const price = fareText(fare, text);
   const length = dotted(
     t('line.stopCount', { count: toPosition - fromPosition }),
-    format.duration(minutesOf(ride))
+    format.duration(minutesTaken(ride))
   );
 
   const stopRows = trip.pattern.stops
@@ -88,7 +88,7 @@ const RideStep = ({ ride, destination, fare, note, placeOf, onStopPress, onLineP
 const styles = StyleSheet.create({
   ride: { paddingVertical: spacing.tiny },
   onRail: { minHeight: sizes.target, paddingVertical: 0 },
-  line: { gap: spacing.tiny, paddingTop: spacing.tiny },
+  line: { gap: spacing.tiny, paddingVertical: spacing.small },
 });
 
 export default RideStep;

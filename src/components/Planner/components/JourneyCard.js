@@ -6,7 +6,7 @@ import { dotted, spoken } from '../../../i18n/joinParts';
 import { useText } from '../../../i18n/useText';
 import layout from '../../../styles/layout';
 import spacing from '../../../styles/spacing';
-import { minutesOf, ridesOf } from '../../../transit/journeySteps';
+import { minutesTaken, ridesOf } from '../../../transit/planner/journeys';
 import IconText from '../../shared/IconText';
 import JourneyTimes, { spokenTimes } from '../../shared/JourneyTimes';
 import LineBadge from '../../shared/LineBadge';
@@ -46,7 +46,7 @@ const JourneyCard = ({ journey, today, factsOf, onPress }) => {
             <Fragment key={index}>
               {index > 0 && <IconText icon="chevron-right" />}
               {leg.kind === 'walk' ? (
-                <IconText icon="walk">{format.duration(minutesOf(leg))}</IconText>
+                <IconText icon="walk">{format.duration(minutesTaken(leg))}</IconText>
               ) : (
                 <LineBadge code={codeOfRide(leg)} />
               )}
