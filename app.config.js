@@ -30,6 +30,7 @@ module.exports = {
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
       'VIBRATE',
+      'ACCESS_WIFI_STATE',
     ].map((name) => `android.permission.${name}`),
   },
   ios: { bundleIdentifier: 'app.enunsalto' },
