@@ -17,7 +17,7 @@ export const fareOfRide = (fares, { trip, from, to }, placeOf) =>
     ? undefined
     : fareBetween(fares, placeOf(from).zone, placeOf(to).zone);
 
-// Whole tenths of a cent, because 1.89 / 0.63 falls just short of 3 in floating point.
+// Whole tenths of a cent, because 4.27 / 0.61 falls just short of 7 in floating point.
 const toMills = (euros) => Math.round(euros * 1000);
 
 export const tripsCovered = (balanceEur, cardEur) =>

@@ -21,7 +21,13 @@ const ToastProvider = ({ children }) => {
         <Snackbar
           key={toast.turn}
           visible
-          action={toast.action && { ...toast.action, contentStyle: styles.action }}
+          action={
+            toast.action && {
+              ...toast.action,
+              accessibilityLabel: toast.action.label,
+              contentStyle: styles.action,
+            }
+          }
           onDismiss={() => setToast(null)}
           wrapperStyle={styles.aboveTabs}>
           {toast.text}
