@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import RouteMap from './RouteMap';
 import VariantField from './components/VariantField';
 import { useText } from '../../i18n/useText';
 import { useNetwork } from '../../state/network/NetworkContext';
 import layout from '../../styles/layout';
-import LineNotices from '../connected/LineNotices';
+import LineHeading from '../connected/LineHeading';
 import StatusBanner from '../connected/StatusBanner';
-import DirectionToggle from '../shared/DirectionToggle';
-import LineRow from '../shared/LineRow';
 import Panel from '../shared/Panel';
 import PatternStop from '../shared/PatternStop';
 import PillButton from '../shared/PillButton';
@@ -21,7 +19,8 @@ const LineRoute = ({ line, shapes, sources, firstDirection }) => {
   const { t } = useText();
   const navigation = useNavigation();
   const { placeOf, listedStops, shapes: feedShapes } = useNetwork();
-  const { ways, direction, variants, setDirection } = useDirection(line, firstDirection);
+  const way = useDirection(line, firstDirection);
+  const { direction, variants } = way;
   const [chosenVariant, setChosenVariant] = useState(null);
   const pattern = variants.includes(chosenVariant) ? chosenVariant : variants[0];
 
@@ -34,22 +33,14 @@ const LineRoute = ({ line, shapes, sources, firstDirection }) => {
   const header = (
     <>
       <StatusBanner sources={sources} extras={[listedStops, feedShapes]} />
-      <LineRow line={line} />
-      <LineNotices routeIds={line.routeIds} />
-      <View style={layout.controls}>
-        <DirectionToggle
-          ways={ways}
-          direction={direction}
-          placeOf={placeOf}
-          onChange={setDirection}
-        />
+      <LineHeading line={line} way={way}>
         <Panel>
           {variants.length > 1 && (
             <VariantField variants={variants} chosen={pattern} onChoose={setChosenVariant} />
           )}
           <RouteMap pattern={pattern} shapes={shapes} onStopPress={openStop} />
         </Panel>
-      </View>
+      </LineHeading>
       <SectionHeading title={t('line.stopCount', { count: pattern.stops.length })}>
         <PillButton
           look="filled"

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import StopField from './components/StopField';
 import TripRow from './components/TripRow';
@@ -10,10 +10,8 @@ import { useNetwork } from '../../state/network/NetworkContext';
 import { useTripNotes } from '../../state/useTripNotes';
 import layout from '../../styles/layout';
 import { DAY_TYPES } from '../../transit/calendar';
-import LineNotices from '../connected/LineNotices';
+import LineHeading from '../connected/LineHeading';
 import StatusBanner from '../connected/StatusBanner';
-import DirectionToggle from '../shared/DirectionToggle';
-import LineRow from '../shared/LineRow';
 import ListRow from '../shared/ListRow';
 import Message from '../shared/Message';
 import SectionHeading from '../shared/SectionHeading';
@@ -23,7 +21,8 @@ import { useDirection } from '../shared/useDirection';
 const LineTimes = ({ line, network, sources, firstDirection, firstStopId }) => {
   const { t, format } = useText();
   const { placeOf } = useNetwork();
-  const { ways, direction, variants, setDirection } = useDirection(line, firstDirection);
+  const way = useDirection(line, firstDirection);
+  const { direction, variants } = way;
   const table = useTimetable(network, { line, direction, variants, firstStopId });
   const noteOn = useTripNotes(network, line.routeIds);
   const [openKey, setOpenKey] = useState(null);
@@ -37,15 +36,7 @@ const LineTimes = ({ line, network, sources, firstDirection, firstStopId }) => {
   const header = (
     <>
       <StatusBanner sources={sources} />
-      <LineRow line={line} />
-      <LineNotices routeIds={line.routeIds} />
-      <View style={layout.controls}>
-        <DirectionToggle
-          ways={ways}
-          direction={direction}
-          placeOf={placeOf}
-          onChange={setDirection}
-        />
+      <LineHeading line={line} way={way}>
         <Segments options={dayTypes} value={table.dayType} onChange={table.setDayType} />
         <StopField
           stops={table.stops}
@@ -53,7 +44,7 @@ const LineTimes = ({ line, network, sources, firstDirection, firstStopId }) => {
           placeOf={placeOf}
           onChoose={table.setStopId}
         />
-      </View>
+      </LineHeading>
       <SectionHeading
         title={t('timetable.standsFor', { date: format.weekdayAndDate(table.day) })}
       />
