@@ -19,6 +19,7 @@ module.exports = {
   icon: './assets/icon.png',
   android: {
     package: 'app.enunsalto',
+    versionCode: 1,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_GREEN,
@@ -33,7 +34,7 @@ module.exports = {
       'ACCESS_WIFI_STATE',
     ].map((name) => `android.permission.${name}`),
   },
-  ios: { bundleIdentifier: 'app.enunsalto' },
+  ios: { bundleIdentifier: 'app.enunsalto', buildNumber: '1' },
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey), cardReadKey },
   plugins: [
     'expo-font',
