@@ -11,7 +11,7 @@ const SHAPES = {
 
 /** The paths that one consortium's routes follow, as `{ [shapeId]: encodedPolyline }`. */
 export const importShapes = async (zipBytes, consortiumId, { signal } = {}) => {
-  const feed = openFeed(zipBytes, consortiumId, signal);
+  const feed = await openFeed(zipBytes, consortiumId, signal);
   if (!feed.hasTable(SHAPES)) return {};
 
   const stepsByShape = new Map();

@@ -22,7 +22,7 @@ const byWholePercent = (onProgress) => {
  * feed. It rejects with a PortalError, or with the signal's reason once that is aborted.
  */
 export const importTimetable = async (zipBytes, consortiumId, { signal, onProgress } = {}) => {
-  const feed = openFeed(zipBytes, consortiumId, signal);
+  const feed = await openFeed(zipBytes, consortiumId, signal);
   const { stops, stopIndexes } = await readStops(feed);
   const { routes, routeIndexes } = await readRoutes(feed);
   const { services, serviceIndexes, localHolidays } = await readServices(feed);

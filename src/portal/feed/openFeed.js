@@ -1,17 +1,8 @@
-import { MAX_UNPACKED_BYTES, MAX_ZIPPED_BYTES } from './limits';
 import { createPace } from './pace';
+import { readPackedFiles } from './packedFiles';
 import { createRowReader } from './rowReader';
 import { unpack } from './unpack';
-import { listZipEntries } from './zipEntries';
 import PortalError from '../PortalError';
-
-const listFiles = (zipBytes) => {
-  const tooLarge = () => new PortalError('tooLarge', 'The feed is too large');
-  if (zipBytes.length > MAX_ZIPPED_BYTES) throw tooLarge();
-  const entries = listZipEntries(zipBytes);
-  if (entries.reduce((sum, { size }) => sum + size, 0) > MAX_UNPACKED_BYTES) throw tooLarge();
-  return new Map(entries.map((entry) => [entry.name, entry]));
-};
 
 /**
  * One consortium's part of the zipped feed.
@@ -20,9 +11,9 @@ const listFiles = (zipBytes) => {
  * prefix tells whose row it is. `takeRow` gets each row's cells in the order in which the table
  * names them, and returns whether the row was usable.
  */
-export const openFeed = (zipBytes, consortiumId, signal) => {
+export const openFeed = async (zipBytes, consortiumId, signal) => {
   const pace = createPace(signal);
-  const entries = listFiles(zipBytes);
+  const entries = await readPackedFiles(zipBytes, pace);
 
   const hasTable = ({ file }) => entries.has(file);
 
