@@ -35,6 +35,14 @@ module.exports = {
     ].map((name) => `android.permission.${name}`),
   },
   ios: { bundleIdentifier: 'app.enunsalto', buildNumber: '1' },
+  locales: {
+    es: {
+      ios: {
+        NSLocationWhenInUseUsageDescription:
+          'Tu ubicación se usa para buscar las paradas más cercanas y planificar viajes.',
+      },
+    },
+  },
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey), cardReadKey },
   plugins: [
     'expo-font',
@@ -49,7 +57,7 @@ module.exports = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Your location finds the nearest stops. It never leaves your phone.',
+          'Your location is used to find the nearest stops and to plan trips.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

@@ -1,4 +1,4 @@
-// npx tsx scripts/checks/recordedPortal.js PORTAL_FOLDER
+import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -16,4 +16,5 @@ const checkRecordedPortal = async (folder) => {
     await checkNotes(recordings, zipBytes, consortiumId);
 };
 
+assert(process.argv[2], 'Usage: npx tsx scripts/checks/recordedPortal.js PORTAL_FOLDER');
 checkRecordedPortal(process.argv[2]);

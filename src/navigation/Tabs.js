@@ -19,7 +19,6 @@ const TABS = [
   { name: 'Planner', component: Planner, title: 'tabs.planner', icon: 'directions' },
 ];
 
-const BAR_HEIGHT = 64;
 // A label is one word in a quarter of the width, so it cannot wrap.
 const LARGEST_LABEL_SCALE = 1.4;
 
@@ -51,7 +50,7 @@ const Tabs = () => {
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: colors.onSurface,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
-        tabBarStyle: { height: BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+        tabBarStyle: { height: sizes.tabBar + insets.bottom, paddingTop: 2 },
       }}>
       {TABS.map((tab) => (
         <Tab.Screen

@@ -58,7 +58,7 @@ const download = async (response, onProgress) => {
   throw new PortalError('tooLarge', `The feed is over ${MAX_ZIPPED_BYTES} bytes`);
 };
 
-/** The DataSource: the portal's raw replies and feed bytes. Every failure is a PortalError. */
+/** The DataSource: the portal's raw replies and feed bytes. It fails with a PortalError, unless aborted. */
 export const createHttpDataSource = (portalUrl, { timeoutMs = TIMEOUT_MS } = {}) => ({
   getReply: (path) =>
     get(`${portalUrl}/Consorcios${path}`, { timeoutMs }, (response) => response.text()),

@@ -3,38 +3,33 @@
 /** Drops the control characters and the stray, doubled or non-breaking spaces of portal text. */
 export const cleanText = (text) => text.replace(/[\s\0-\x1f]+/g, ' ').trim();
 
-const SMALL_WORDS = /( )(De|Del|La|Las|El|Los|Y)(?= )/g;
-
-/** Some consortiums write every name in capitals. Any other name is left as it is. */
-export const softenCapitals = (name) => {
-  if (name !== name.toUpperCase()) return name;
-  return name
-    .toLowerCase()
-    .replace(/(^|[\s(./"-])[a-zà-ü]/g, (start) => start.toUpperCase())
-    .replace(SMALL_WORDS, (word) => word.toLowerCase());
-};
+// Some consortiums write every name in capitals.
+const softenCapitals = (name) =>
+  name === name.toUpperCase()
+    ? name.toLowerCase().replace(/(^|[\s(./"-])[a-zà-ü]/g, (start) => start.toUpperCase())
+    : name;
 
 const CONNECTORS = / (De( La| Las| Los)?|Del|Y)(?= )/g;
+const LOWERED_NUMERAL = /\b(Ii|Iii|Iv|Vi|Vii|Viii|Xii|Xiii|Xxiii)\b/g;
+const BRACKET_PADDING = /(\() | (\))/g;
 
-/** The feed capitalises every word and pads brackets: "Plaza De Armas ( Norte )". */
-const tidyName = (name) =>
-  name.replace(CONNECTORS, (words) => words.toLowerCase()).replace(/(\() | (\))/g, '$1$2');
+/** "PLAZA DE PÍO XII ( NORTE )" and "Plaza De Pío Xii ( Norte )" both read "Plaza de Pío XII (Norte)". */
+export const tidyName = (name) =>
+  softenCapitals(cleanText(name))
+    .replace(CONNECTORS, (words) => words.toLowerCase())
+    .replace(LOWERED_NUMERAL, (numeral) => numeral.toUpperCase())
+    .replace(BRACKET_PADDING, '$1$2');
 
 // I is "ida" (outbound) and V is "vuelta" (return).
-const SIDE_MARKER = /([ -]*\( ?(I|V|Ida|Vuelta) ?\)|[ -]+(V|Ida)|-I)+$/i;
+const SIDE_MARKER = /([ -]*\((I|V|Ida|Vuelta)\)|[ -]+(V|Ida|I\/V)|-I| ?-)+$/i;
 const BARE_I = / I$/;
-const LOWERED_NUMERAL = /\b(Ii|Iii|Iv|Vi|Vii|Viii|Xii|Xiii|Xxiii)\b/g;
 
 /**
  * Stop names without their side-of-the-road markers. It takes the whole list, because a final " I"
  * is a numeral, and stays, when a "II" of the same name exists.
  */
 export const riderStopNames = (portalNames) => {
-  const names = portalNames.map((name) =>
-    tidyName(softenCapitals(cleanText(name)))
-      .replace(SIDE_MARKER, '')
-      .replace(LOWERED_NUMERAL, (numeral) => numeral.toUpperCase())
-  );
+  const names = portalNames.map((name) => tidyName(name).replace(SIDE_MARKER, ''));
   const known = new Set(names);
   return names.map((name) => (known.has(`${name}I`) ? name : name.replace(BARE_I, '')));
 };

@@ -7,7 +7,7 @@ import { useIsVisible } from './useIsVisible';
 const CHECKING = { status: 'checking' };
 
 /**
- * Waits for a card while the screen is visible, starting afresh on each return to it. `status` is
+ * Waits for a card while the screen is visible, afresh on each return until one is read. `status` is
  * 'checking', 'waiting', why the reader is unavailable, or a read's outcome; `read` comes with 'read'.
  */
 export const useCardReading = () => {
@@ -17,8 +17,10 @@ export const useCardReading = () => {
   const [attempt, setAttempt] = useState(0);
   const [reading, setReading] = useState(CHECKING);
 
+  const isWanted = isVisible && !reading.read;
+
   useEffect(() => {
-    if (!isVisible) return undefined;
+    if (!isWanted) return undefined;
     const stop = new AbortController();
     const run = async () => {
       const availability = await cardReader.getAvailability();
@@ -31,7 +33,12 @@ export const useCardReading = () => {
     };
     run().catch(() => stop.signal.aborted || setReading({ status: 'unreadable' }));
     return () => stop.abort();
-  }, [cardReader, add, isVisible, attempt]);
+  }, [cardReader, add, isWanted, attempt]);
 
-  return { ...reading, readAgain: () => setAttempt(attempt + 1) };
+  const readAgain = () => {
+    setReading(CHECKING);
+    setAttempt(attempt + 1);
+  };
+
+  return { ...reading, readAgain };
 };

@@ -28,36 +28,41 @@ const useLineSources = (lineId, resourceOf) => {
   const listedLines = useResource(isBeyondFeed && LISTED_LINES);
   const listedLine = listedLines.data?.find(({ id }) => id === lineId);
   const resource = listedLine && resourceOf?.(listedLine);
-  const own = useResource(resource);
+  const beyondFeed = useResource(resource);
   return {
     line: feedLine ?? listedLine,
-    ownData: own.data,
-    sources: [timetable, isBeyondFeed && listedLines, resource && own].filter(Boolean),
+    beyondFeedData: beyondFeed.data,
+    sources: [timetable, isBeyondFeed && listedLines, resource && beyondFeed].filter(Boolean),
   };
 };
 
 /** A line's code, name and mode, as `{ line, sources }`. */
 export const useLine = (lineId) => useLineSources(lineId);
 
-/** A line with its patterns, and the shapes to draw them. */
+/** A line with its patterns, and the shapes to draw them. Without a `lineId` nothing is fetched. */
 export const useLineRoutes = (lineId) => {
   const { network, shapes } = useNetwork();
-  const { line, ownData, sources } = useLineSources(lineId, routesBeyondFeed);
-  if (!ownData) return { line, network, shapes: shapes.data, sources };
-  const ownNetwork = networkOf(ownData.timetable);
-  return { line: ownNetwork.lines[0], network: ownNetwork, shapes: ownData.shapes, sources };
+  const { line, beyondFeedData, sources } = useLineSources(lineId, routesBeyondFeed);
+  if (!beyondFeedData) return { line, network, shapes: shapes.data, sources };
+  const beyondFeedNetwork = networkOf(beyondFeedData.timetable);
+  return {
+    line: beyondFeedNetwork.lines[0],
+    network: beyondFeedNetwork,
+    shapes: beyondFeedData.shapes,
+    sources,
+  };
 };
 
 /** A line with its trips, and the network whose calendar they follow. */
 export const useLineTrips = (lineId) => {
   const { network } = useNetwork();
-  const { line, ownData, sources } = useLineSources(lineId, timetableBeyondFeed);
+  const { line, beyondFeedData, sources } = useLineSources(lineId, timetableBeyondFeed);
   const localHolidays = network?.localHolidays;
-  const ownNetwork = useMemo(
-    () => ownData && { ...networkOf(ownData), localHolidays },
-    [ownData, localHolidays]
+  const beyondFeedNetwork = useMemo(
+    () => beyondFeedData && { ...networkOf(beyondFeedData), localHolidays },
+    [beyondFeedData, localHolidays]
   );
-  return ownNetwork
-    ? { line: ownNetwork.lines[0], network: ownNetwork, sources }
+  return beyondFeedNetwork
+    ? { line: beyondFeedNetwork.lines[0], network: beyondFeedNetwork, sources }
     : { line, network, sources };
 };

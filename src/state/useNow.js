@@ -2,8 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from './ServicesContext';
 import { useIsVisible } from './useIsVisible';
-import { HALF_MINUTE } from '../data/lifetimes';
+import { MINUTE_MS } from '../transit/days';
 import { wallClockAt } from '../transit/madridTime';
+
+const TICK_MS = MINUTE_MS / 2;
 
 /** A reading of the time, taken on each half minute of the clock while the screen is visible. */
 const useClock = (read) => {
@@ -17,7 +19,7 @@ const useClock = (read) => {
     const tick = () => {
       const now = clock.now();
       setReading(read(now));
-      timer = setTimeout(tick, HALF_MINUTE - (now % HALF_MINUTE));
+      timer = setTimeout(tick, TICK_MS - (now % TICK_MS));
     };
     tick();
     return () => clearTimeout(timer);
@@ -27,9 +29,13 @@ const useClock = (read) => {
 };
 
 const asInstant = (now) => now;
+const asMinute = (now) => now - (now % MINUTE_MS);
 const asDay = (now) => wallClockAt(now).day;
 
 export const useNow = () => useClock(asInstant);
+
+/** The instant at which this minute began: a bus due in it may not have left yet. */
+export const useThisMinute = () => useClock(asMinute);
 
 /** Madrid's date, which redraws a screen only at midnight. */
 export const useToday = () => useClock(asDay);

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useNetwork } from './network/NetworkContext';
 import { useLineRoutes } from './useLines';
+import { withoutCalls } from '../transit/network';
 
 /**
  * Finds a stop in the feed, in REST's list, or on the line `viaLineId`, in that order.
@@ -14,7 +15,7 @@ export const useStop = (stopId, viaLineId) => {
   const viaLine = useLineRoutes(feedStop || listedStop ? undefined : viaLineId);
   const otherStop = network && (listedStop ?? viaLine.network.stopById.get(stopId));
   const stop = useMemo(
-    () => feedStop ?? (otherStop && { ...otherStop, calls: [] }),
+    () => feedStop ?? (otherStop && withoutCalls(otherStop)),
     [feedStop, otherStop]
   );
 

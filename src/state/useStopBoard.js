@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
+import { uniqueBy } from '../transit/uniqueBy';
 import { useNetwork } from './network/NetworkContext';
 import { useNow } from './useNow';
 import { usePortalDepartures } from './usePortalDepartures';
@@ -21,19 +22,19 @@ export const useStopBoard = (stop, lineIds) => {
   const { network, placeOf } = useNetwork();
   const now = useNow();
   const portal = usePortalDepartures(stop, now);
+  const isChosen = useCallback((line) => !lineIds?.length || lineIds.includes(line.id), [lineIds]);
   const board = useMemo(
-    () => stopBoard(network, stop, now, { lineIds, portalDepartures: portal.departures }),
-    [network, stop, now, lineIds, portal.departures]
+    () => stopBoard(network, stop, now, { isChosen, portalDepartures: portal.departures }),
+    [network, stop, now, isChosen, portal.departures]
   );
 
-  const feedLines = linesAt(stop);
-  const allLines = [...portal.departures.map(({ line }) => line), ...feedLines];
-  const isChosen = ({ line }) => !lineIds?.length || lineIds.includes(line.id);
+  const lines = [...portal.departures.map(({ line }) => line), ...linesAt(stop)];
   const feedRouteIds = stop.calls
-    .map(({ pattern }) => pattern.route)
-    .filter(isChosen)
-    .map(({ id }) => id);
-  const portalRouteIds = portal.departures.filter(isChosen).map(({ routeId }) => routeId);
+    .filter(({ pattern }) => isChosen(pattern.line))
+    .map(({ pattern }) => pattern.route.id);
+  const portalRouteIds = portal.departures
+    .filter(({ line }) => isChosen(line))
+    .map(({ routeId }) => routeId);
   const noteOn = useTripNotes(network, feedRouteIds);
 
   const describe = ({
@@ -62,7 +63,7 @@ export const useStopBoard = (stop, lineIds) => {
     ...board,
     now,
     describe,
-    lines: [...new Map(allLines.map((line) => [line.id, line])).values()].sort(byCode),
+    lines: uniqueBy(lines, ({ id }) => id).sort(byCode),
     routeIds: [...feedRouteIds, ...portalRouteIds],
     portalSource: portal.source,
   };

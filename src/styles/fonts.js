@@ -15,9 +15,11 @@ const weightOf = (variant) => {
   return /^(title|label)/.test(variant) ? SEMIBOLD : REGULAR;
 };
 
-export const PAPER_FONTS = Object.fromEntries(
+const variants = Object.fromEntries(
   Object.entries(MD3LightTheme.fonts).map(([variant, font]) => [
     variant,
     { ...font, ...weightOf(variant), letterSpacing: 0 },
   ])
 );
+
+export const PAPER_FONTS = { ...variants, heading: { ...BOLD, fontSize: 19, lineHeight: 24 } };

@@ -12,13 +12,15 @@ const servesTheOtherWay = (stop, other) =>
     )
   );
 
-/** The stop for the way back: a namesake close by, or a facing stop of the same line. */
+/** The stop for the way back: a namesake or facing stop in the other direction, or any namesake. */
 export const stopAcrossTheRoad = (network, stop) => {
   const neighbours = nearest(network.stops, stop, NEIGHBOURS).filter(
     ({ place }) => place.id !== stop.id
   );
   const isNamesake = ({ place, metres }) =>
     metres <= NAMESAKE_METRES && foldText(place.name) === foldText(stop.name);
-  const isFacing = ({ place, metres }) => metres <= FACING_METRES && servesTheOtherWay(stop, place);
-  return (neighbours.find(isNamesake) ?? neighbours.find(isFacing))?.place;
+  const isFacing = ({ metres }) => metres <= FACING_METRES;
+  const goingBack = neighbours.filter(({ place }) => servesTheOtherWay(stop, place));
+  return (goingBack.find(isNamesake) ?? goingBack.find(isFacing) ?? neighbours.find(isNamesake))
+    ?.place;
 };

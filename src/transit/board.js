@@ -4,63 +4,83 @@ import { MINUTE_MS } from './days';
 import { byTime, departuresBetween } from './departures';
 import { instantAt, wallClockAt } from './madridTime';
 import { linesAt } from './stopLines';
+import { uniqueBy } from './uniqueBy';
 
-// A departure goes when its rounded-up minutes fall below -1.
-const GONE_AFTER_MS = 2 * MINUTE_MS;
+// A bus reads "Now" until just short of two minutes after its time.
+const STAYS_FOR_MS = 2 * MINUTE_MS - 1;
 // To a rider the 00:30 is tonight's bus, even where the consortium files it under tomorrow.
 const EARLIEST_DAWN = 4 * 60;
+// On weekends some lines run through the night, and then no bus is the last.
+const GAP_AFTER_LAST_MS = 100 * MINUTE_MS;
 const FEWEST_ROWS = 3;
 const FIRST_BUSES = 10;
 const DAYS_AHEAD = 7;
 
-const markLastBuses = (departures) => {
-  const lastOfEachWay = new Map();
-  for (const departure of departures) {
-    lastOfEachWay.set(departure.line.id + departure.trip.pattern.direction, departure);
+const dawnOf = (network, day) => instantAt(day, Math.max(network.nightCutOff, EARLIEST_DAWN));
+
+/** A board's day runs from dawn to dawn. */
+const boardDayAt = (network, now) => {
+  const { day } = wallClockAt(now);
+  return now < dawnOf(network, day) ? day - 1 : day;
+};
+
+/** Two trips that differ only before this stop are one row to a rider standing at it. */
+export const rowKeyOf = ({ time, line, trip, direction }) =>
+  `${time} ${line.id} ${trip ? trip.pattern.stops.at(-1).id : direction}`;
+
+const lineAndDirectionOf = ({ line, trip }) => line.id + trip.pattern.direction;
+
+const markLastBuses = (departures, afterDawn) => {
+  for (const last of uniqueBy(departures, lineAndDirectionOf)) {
+    const follows = (next) =>
+      next.time <= last.time + GAP_AFTER_LAST_MS &&
+      lineAndDirectionOf(next) === lineAndDirectionOf(last);
+    last.isLast = !afterDawn.some(follows);
   }
-  for (const departure of lastOfEachWay.values()) departure.isLast = true;
 };
 
 /**
  * The rest of today's departures and, as those run out, the first of the next days with service,
- * each marked with its `laterDay`. `lineIds` limits the lines. `portalDepartures` replace whatever
- * the feed has for their lines.
+ * each marked with its `laterDay`. `portalDepartures` replace whatever the feed has for their lines.
  */
-export const stopBoard = (network, stop, now, { lineIds = [], portalDepartures = [] } = {}) => {
-  const isWanted = (line) => lineIds.length === 0 || lineIds.includes(line.id);
-  const from = now - GONE_AFTER_MS + 1;
-  const fromPortal = portalDepartures.filter(({ line, time }) => isWanted(line) && time >= from);
+export const stopBoard = (
+  network,
+  stop,
+  now,
+  { isChosen = () => true, portalDepartures = [] } = {}
+) => {
+  const from = now - STAYS_FOR_MS;
+  const fromPortal = portalDepartures.filter(({ line, time }) => isChosen(line) && time >= from);
   const portalLineIds = new Set(fromPortal.map(({ line }) => line.id));
+  const isFromFeed = ({ line }) => isChosen(line) && !portalLineIds.has(line.id);
   const fromFeed = (start, end) =>
-    departuresBetween(network, stop, start, end).filter(
-      ({ line }) => isWanted(line) && !portalLineIds.has(line.id)
-    );
+    uniqueBy(departuresBetween(network, stop, start, end).filter(isFromFeed), rowKeyOf);
 
-  const dawn = Math.max(network.nightCutOff, EARLIEST_DAWN);
-  const clock = wallClockAt(now);
-  const today = clock.minutes < dawn ? clock.day - 1 : clock.day;
-  const departures = fromFeed(from, instantAt(today + 1, dawn));
-  markLastBuses(departures);
+  const today = boardDayAt(network, now);
+  const nextDawn = dawnOf(network, today + 1);
+  const departures = fromFeed(from, nextDawn);
+  markLastBuses(departures, fromFeed(nextDawn, nextDawn + GAP_AFTER_LAST_MS));
 
-  let day = today;
-  while (departures.length < FEWEST_ROWS && day < today + DAYS_AHEAD) {
-    day++;
-    const marks = { laterDay: day, isOnHoliday: isHoliday(network, day) };
-    const firstBuses = fromFeed(instantAt(day, dawn), instantAt(day + 1, dawn)).slice(
+  let lastDaySearched = today;
+  while (departures.length < FEWEST_ROWS && lastDaySearched < today + DAYS_AHEAD) {
+    const laterDay = lastDaySearched + 1;
+    const marks = { laterDay, isOnHoliday: isHoliday(network, laterDay) };
+    const firstBuses = fromFeed(dawnOf(network, laterDay), dawnOf(network, laterDay + 1)).slice(
       0,
       FIRST_BUSES
     );
     departures.push(...firstBuses.map((departure) => ({ ...departure, ...marks })));
+    lastDaySearched = laterDay;
   }
 
-  const feedLines = linesAt(stop).filter(isWanted);
+  const feedLines = linesAt(stop).filter(isChosen);
   const serviceDay = serviceDayAt(network, now);
   return {
     departures: fromPortal.length > 0 ? [...departures, ...fromPortal].sort(byTime) : departures,
     isHoliday: isHoliday(network, serviceDay),
     hasFeedLines: feedLines.length > 0,
     unpublishedLines: feedLines.filter(
-      (line) => !(isPublishedOn(line, serviceDay) && line.lastDay >= day)
+      (line) => !isPublishedOn(line, serviceDay) || line.lastDay < lastDaySearched
     ),
   };
 };

@@ -18,7 +18,7 @@ const toVariants = (patterns) => {
 };
 
 /** The directions in which a line runs, as `[{ direction, variants }]`. */
-export const waysOf = (line) =>
+export const directionsOf = (line) =>
   DIRECTIONS.map((direction) => ({
     direction,
     variants: toVariants(line.patterns.filter((pattern) => pattern.direction === direction)),

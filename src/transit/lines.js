@@ -4,9 +4,6 @@ import { remember } from './remember';
 /** A line's id is its consortium and its code: '1_M-177'. */
 export const codeOf = (lineId) => lineId.slice(lineId.indexOf('_') + 1);
 
-export const toggled = (lineIds, lineId) =>
-  lineIds.includes(lineId) ? lineIds.filter((id) => id !== lineId) : [...lineIds, lineId];
-
 const sortKeys = new Map();
 
 // Padded numbers put M-9 before M-10.

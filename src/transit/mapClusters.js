@@ -37,6 +37,9 @@ export const markersIn = (clusters, region) => {
   });
 };
 
+/** The library numbers its clusters, while a place's id is text. */
+export const isClusterId = (id) => typeof id === 'number';
+
 /** The region in which a cluster comes apart. */
 export const regionOpening = (clusters, clusterId) => {
   const places = clusters.getLeaves(clusterId, Infinity).map(({ properties }) => properties.place);

@@ -78,6 +78,9 @@ export const openNetwork = (timetable, { portalCutOff = 0 } = {}) => {
   };
 };
 
+/** A stop that only REST knows, in the shape of a network's. */
+export const withoutCalls = (stop) => ({ ...stop, calls: [] });
+
 // The portal writes Friday's 00:30 night bus as 00:30, though it leaves on Saturday: make it 24:30.
 const inTheNightAfter = (minutes) => minutes.map((minute) => minute + DAY_MINUTES);
 

@@ -6,7 +6,8 @@ export const linesAt = (stop) =>
   [...new Set(stop.calls.map(({ pattern }) => pattern.line))].sort(byCode);
 
 /** How many trips make some calls, on any day. */
-export const tripsOf = (calls) => calls.reduce((sum, { pattern }) => sum + pattern.trips.length, 0);
+export const countTrips = (calls) =>
+  calls.reduce((sum, { pattern }) => sum + pattern.trips.length, 0);
 
 /** Where the buses that pick up at a stop go, the best served first. */
 export const destinationsFrom = (stop, placeOf) => {

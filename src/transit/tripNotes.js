@@ -1,5 +1,6 @@
 import { fallsOn, isHoliday, isPublishedOn } from './calendar';
 import { DAY_MINUTES, FRIDAY, SATURDAY, weekdayOf } from './days';
+import { findConsortium } from '../data/findConsortium';
 
 // The first of a weekend's night buses can leave before midnight.
 const NIGHT_STARTS = 23 * 60;
@@ -40,9 +41,14 @@ const isEve = (network, day) =>
 export const limitsSomeNights = (rows) =>
   rows.some(({ notes }) => notes.some((note) => note.eveNightsOnly));
 
-/** Until its route's notes arrive, a midweek bus after midnight may turn out not to run. */
+/** Some trips are published with their starting time at every stop. */
+export const isUntimed = ({ minutes }) => minutes.length > 2 && minutes[0] === minutes.at(-1);
+
+/** Where the feed is known to overstate them, a midweek night bus is in doubt until its notes arrive. */
 export const isInDoubtWithoutNotes = (network, trip, day) =>
-  trip.minutes[0] >= DAY_MINUTES && !isEve(network, day);
+  findConsortium(network.consortiumId).feedOverstatesNights &&
+  trip.minutes[0] >= DAY_MINUTES &&
+  !isEve(network, day);
 
 /** The feed runs some night buses all week that their notes limit to the eves of days off. */
 export const isRuledOutByNote = (network, trip, day) =>

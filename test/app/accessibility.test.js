@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
 
 import { happen, heard, openApp, openLine, press } from '../support/app';
@@ -39,6 +39,7 @@ test('no text but a field’s floating label is cut to a number of lines', async
       .map(({ props }) => props.children);
 
   expect(await findEverywhere(cutTexts)).toEqual([
+    'Your name for it',
     'Primary colour',
     'Background colour',
     'Accent colour',
@@ -73,7 +74,8 @@ describe('Android’s back button', () => {
   test('closes a dialog before it leaves the screen', async () => {
     await openApp();
     await press('Settings', /^Language/);
-    await pressBack();
+    // Android hands the press to the open modal.
+    await fireEvent(screen.getByText('Español'), 'requestClose');
 
     expect(heard(/^(Español|Privacy policy)$/)).toEqual(['Privacy policy']);
   });

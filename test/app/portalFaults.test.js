@@ -80,6 +80,14 @@ describe('the feed is downloaded', () => {
     expect(app.portal.countOf('feed')).toBe(downloads);
   });
 
+  test('not again on each return to the app after it proved unusable', async () => {
+    const app = await openApp({ portal: portalWith({ feed: feedOf(1) }) });
+    await app.goToBackground();
+    await app.comeBack();
+
+    expect(app.portal.countOf('feed')).toBe(1);
+  });
+
   test('again on return from a week in the background', async () => {
     const app = await openApp();
     await app.goToBackground();

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import Row from '../../src/components/shared/Row';
-import { openApp, openLine, openStop, press, type, waitSeconds } from '../support/app';
+import { heard, openApp, openLine, openStop, press, type, waitSeconds } from '../support/app';
 
 // Every list row is a Row, so its calls count the rows drawn.
 jest.mock('../../src/components/shared/Row', () => ({
@@ -10,6 +10,7 @@ jest.mock('../../src/components/shared/Row', () => ({
 }));
 
 const rowsDrawnBy = async (action, pattern) => {
+  expect(heard(pattern)).not.toEqual([]);
   Row.mockClear();
   await action();
   return [

@@ -95,17 +95,33 @@ test('a bad theme does not cost the chosen consortium', async () => {
   expect(heard(/change area$/)).toEqual(['Granada Area, change area']);
 });
 
-test('favourites that storage would not give are not written over', async () => {
-  const storage = storageWith({ favourites: [STATION] });
-  const { getItem } = storage;
-  storage.getItem = (key) =>
-    key === 'saved:favourites' ? Promise.reject(new Error('I/O')) : getItem(key);
-  await openApp({ storage });
-  await press('Close');
-  await openStop('Ayuntamiento');
-  await press('Add to favourites');
+describe('when storage will not give the favourites and the rider stars a stop', () => {
+  const starWhileUnreadable = async () => {
+    const storage = storageWith({ favourites: [STATION] });
+    const { getItem } = storage;
+    storage.getItem = (key) =>
+      key === 'saved:favourites' ? Promise.reject(new Error('I/O')) : getItem(key);
+    const app = await openApp({ storage });
+    storage.getItem = getItem;
+    await press('Close');
+    await openStop('Ayuntamiento');
+    await press('Add to favourites');
+    return app;
+  };
 
-  expect(storage.rows.get('saved:favourites')).toBe(savedRow([STATION]));
+  test('they are not written over', async () => {
+    const { storage } = await starWhileUnreadable();
+
+    expect(storage.rows.get('saved:favourites')).toBe(savedRow([STATION]));
+  });
+
+  test('a retry keeps both the old and the new', async () => {
+    const app = await starWhileUnreadable();
+    await press('Retry');
+    await app.reopen();
+
+    expect(heard(/^Edit /)).toEqual(['Edit Estación de Autobuses', 'Edit Ayuntamiento']);
+  });
 });
 
 test('a damaged timetable row is downloaded again', async () => {

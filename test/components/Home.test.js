@@ -42,7 +42,8 @@ test('pulling down fetches the notices, but not a feed that is still fresh', asy
   const { portal } = await openHome(STATION);
   await happen(() => RefreshControl.latestRef.props.onRefresh());
 
-  expect([portal.countOf('noticias'), portal.countOf('feed')]).toEqual([2, 1]);
+  expect(portal.countOf('noticias')).toBe(2);
+  expect(portal.countOf('feed')).toBe(1);
 });
 
 describe('a favourite', () => {

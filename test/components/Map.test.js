@@ -65,6 +65,13 @@ describe('a stop’s sheet', () => {
     expect(departures()).toHaveLength(3);
   });
 
+  test('keeps its buses through a refresh of the timetable', async () => {
+    await openMap();
+    await press(STATION_PIN, 'Home', 'Settings', /^Refresh now/, 'Back', 'Map');
+
+    expect(departures()[0]).toMatch('Line M-3');
+  });
+
   test('leads to the stop’s screen', async () => {
     await openMap();
     await press(STATION_PIN, 'All departures');

@@ -51,13 +51,22 @@ describe('results', () => {
   test('ends within walking range say so', async () => {
     await search(STATION, 'Pza. Mayor');
 
-    expect(screen.getByText(/^You can walk it: 6\d\d m, about 11 min/)).toBeOnTheScreen();
+    expect(screen.getByText(/^On foot it is 6\d\d m, about 11 min/)).toBeOnTheScreen();
   });
 
   test('the notice about a line in them is shown', async () => {
     await search(STATION, 'Centro de Salud');
 
     expect(screen.getByText('Desvío de la M-20 por obras')).toBeOnTheScreen();
+  });
+
+  test('for "Now" keep up with the clock', async () => {
+    const app = await search(STATION, 'Ayuntamiento');
+    await app.goToBackground();
+    jest.setSystemTime(Date.parse('2026-10-05T16:50:00+02:00'));
+    await app.comeBack();
+
+    expect(journeys()[0]).toMatch('Leaves 17:00');
   });
 
   test('swapping searches the way back', async () => {
@@ -92,14 +101,14 @@ describe('with no result it says why', () => {
 });
 
 describe('when', () => {
-  test('"Arrive by" ends with the last bus that gets there in time', async () => {
+  test('"Arrive by" starts with the last bus that gets there in time', async () => {
     await openApp();
     await fillPlanner(STATION, 'Ayuntamiento');
     await press('Arrive by');
     await pickTime('17:00');
     await press('Search');
 
-    expect(journeys().at(-1)).toMatch('arrives 16:54');
+    expect(journeys()[0]).toMatch('arrives 16:54');
   });
 
   test('another date keeps the time of day', async () => {
@@ -198,6 +207,15 @@ describe('recent searches', () => {
     await press('Planner', 'Estación de Autobuses, To Ayuntamiento');
 
     expect(journeys()[0]).toMatch('Leaves 08:00');
+  });
+
+  test('of another consortium survive a clearing', async () => {
+    await search(STATION, 'Ayuntamiento');
+    await press('Home', /change area$/, 'Jaén Area');
+    await fillPlanner(STATION, 'Ayuntamiento');
+    await press('Search', 'Leave at', 'Clear', 'Home', /change area$/, 'Granada Area', 'Planner');
+
+    expect(screen.getByText('Recent searches')).toBeOnTheScreen();
   });
 
   test('can be cleared', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { wait } from '../../dev/standIns/wait';
 import { createAndroidStorage } from '../support/androidStorage';
-import { openApp, press, type } from '../support/app';
+import { openApp, press, type, waitSeconds } from '../support/app';
 import { feedOf, portalWith } from '../support/portals';
 import { favourite, storageWith } from '../support/savedRows';
 
@@ -82,7 +83,7 @@ describe('data', () => {
     await press('Settings');
 
     expect(
-      screen.getByLabelText('Synced 2 days ago, Timetables published until at least 31 Dec 2026')
+      screen.getByLabelText('Refreshed 2 days ago, Timetables published until at least 31 Dec 2026')
     ).toBeOnTheScreen();
   });
 
@@ -101,6 +102,17 @@ describe('data', () => {
     await press(/^Clear cache/, 'Delete');
 
     expect(storage.rows).toEqual(saved);
+  });
+
+  test('clearing the cache downloads the feed only once, even when storage is slow', async () => {
+    const { portal, storage } = await openSettings();
+    const { getItem } = storage;
+    storage.getItem = (key) => wait(20).then(() => getItem(key));
+    portal.answers.feed = () => wait(300).then(() => feedOf(3));
+    await press(/^Clear cache/, 'Delete');
+    await waitSeconds(1);
+
+    expect(portal.countOf('feed')).toBe(2);
   });
 
   test('the timetable comes back by itself after clearing the cache', async () => {

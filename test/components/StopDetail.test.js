@@ -142,7 +142,9 @@ test('says when a timetable is not published', async () => {
     portal: portalWith({ feed: feedOf(3, { endDate: '20260930' }), servicios: refuse }),
   });
 
-  expect(screen.getByText(/The timetable of line M-110 is not published yet/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/The new timetable of line M-110 is not published yet/)
+  ).toBeOnTheScreen();
 });
 
 test('times do not wait for any REST reply', async () => {
@@ -169,4 +171,14 @@ test('"Open in planner" makes the stop the origin', async () => {
   await press('Open in planner');
 
   expect(screen.getByLabelText('From, Rtda. del Estadio')).toBeOnTheScreen();
+});
+
+test('a trip published with one time for every stop carries a caution', async () => {
+  const change = (tables) => ({
+    ...tables,
+    'stop_times.txt': tables['stop_times.txt'].replace(/,08:[012]\d/g, ',08:00'),
+  });
+  await openStadium({ portal: portalWith({ feed: feedOf(3, { change }) }) });
+
+  expect(departures()[0]).toMatch('Only the time at its first stop is published');
 });

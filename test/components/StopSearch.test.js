@@ -37,3 +37,9 @@ test('says when nothing matches', async () => {
 
   expect(screen.getByText('No matches')).toBeOnTheScreen();
 });
+
+test('finds a station that the feed lacks', async () => {
+  await searchFor('tecnologico');
+
+  expect(screen.getByLabelText('Parque Tecnológico, Granada')).toBeOnTheScreen();
+});

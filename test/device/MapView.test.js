@@ -71,7 +71,8 @@ test('a tap on a pin is not also a tap on the map', async () => {
   propsOf(Marker).onPress();
   propsOf(NativeMap).onPress({ nativeEvent: { action: 'marker-press', coordinate: COORDINATE } });
 
-  expect([onPinPress.mock.calls, onPress.mock.calls]).toEqual([[['1_7']], []]);
+  expect(onPinPress).toHaveBeenCalledWith('1_7');
+  expect(onPress).not.toHaveBeenCalled();
 });
 
 test('a path becomes a polyline', async () => {

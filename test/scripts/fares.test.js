@@ -15,7 +15,8 @@ const refreshFrom = async (portal) => {
 test('bundled fares give way to the portal’s, with the day’s date', async () => {
   const { date, rows } = (await refreshFrom(portalWith())).fares[4].intercity;
 
-  expect([date, rows[0]]).toEqual(['2027-01-07', { jumps: 0, cashEur: 1.5, cardEur: 0.6 }]);
+  expect(date).toBe('2027-01-07');
+  expect(rows[0]).toEqual({ jumps: 0, cashEur: 1.5, cardEur: 0.6 });
 });
 
 test('a table with a malformed reply is reported and left as it was', async () => {
@@ -23,8 +24,6 @@ test('a table with a malformed reply is reported and left as it was', async () =
     portalWith({ '/4/tarifas_interurbanas': { error: 'Mal' } })
   );
 
-  expect([fares[4].intercity, failures]).toEqual([
-    OLD,
-    [expect.stringMatching(/^Consortium 4, intercity/)],
-  ]);
+  expect(fares[4].intercity).toEqual(OLD);
+  expect(failures).toEqual([expect.stringMatching(/^Consortium 4, intercity/)]);
 });

@@ -105,9 +105,9 @@ export const openStop = async (name, result) => {
 };
 
 /** `end` is 'From' or 'To'. */
-export const chooseEnd = async (end, name, result) => {
+export const chooseEnd = async (end, name) => {
   await press(new RegExp(`^${end},`));
-  await pickFromSearch(name, result);
+  await pickFromSearch(name);
 };
 
 export const fillPlanner = async (origin, destination) => {

@@ -21,15 +21,16 @@ export const visitEveryScreen = async (look = () => {}) => {
     'Back'
   );
   await openLine('T-1');
+  await visit('Timetable', 'Back', 'Back', 'Home', /^Edit Estación/, 'Save');
+  await visit('Map', /pin: Estación/, 'Nearest', 'Sales points', /^Estanco/);
   await visit(
-    'Timetable',
-    'Back',
-    'Back',
-    'Map',
-    'Nearest',
-    'Sales points',
     'Planner',
+    'Leave at',
+    'Now',
     /^From,/,
+    'Choose on the map',
+    /pin: Campus/,
+    'Back',
     'My location'
   );
   await chooseEnd('To', 'C/ Real');
@@ -48,5 +49,6 @@ export const visitEveryScreen = async (look = () => {}) => {
   );
   await waitSeconds(2);
   look();
-  await visit('Back', 'Settings', 'Custom theme', 'Back', 'Privacy policy', 'Back', /^Consortium/);
+  await visit('Back', 'Settings', /^Language/, 'Cancel', /^Clear cache/, 'Cancel');
+  await visit('Custom theme', 'Back', 'Privacy policy', 'Back', /^Consortium/);
 };

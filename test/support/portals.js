@@ -13,7 +13,7 @@ export const feedOf = (consortiumId, { endDate, change = (tables) => tables } = 
   zipTables(change(sampleTables([sampleNetwork(consortiumId)], { endDate })));
 
 /**
- * The sample portal, recording its `requests`. `answers` overrides 'feed', and any reply whose path
+ * The sample portal, counting its requests. `answers` overrides 'feed', and any reply whose path
  * holds one of its keys, with a value or a function; a test may change it as it goes.
  */
 export const portalWith = (answers = {}) => {
@@ -23,7 +23,6 @@ export const portalWith = (answers = {}) => {
 
   return {
     answers,
-    requests,
     countOf: (part) => requests.filter((request) => request.includes(part)).length,
     getFeed: async (options) => {
       requests.push('feed');
@@ -38,5 +37,4 @@ export const portalWith = (answers = {}) => {
 };
 
 /** Cádiz's REST endpoints, all giving one reply. */
-export const replying = (reply, consortiumId = 2) =>
-  openPortal({ getReply: async () => JSON.stringify(reply) }, consortiumId);
+export const replying = (reply) => openPortal({ getReply: async () => JSON.stringify(reply) }, 2);

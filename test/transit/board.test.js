@@ -82,3 +82,19 @@ test('the portal’s departures that fall on a holiday are left out', () => {
 
   expect(beyondFeed(networkOf([{ calls: 'A 08:00, B 08:10' }]), [eve, holiday])).toEqual([eve]);
 });
+
+test('a line that runs through the night has no last bus', () => {
+  const network = networkOf([{ calls: 'A 03:10, B 03:30' }, { calls: 'A 04:30, B 04:50' }]);
+
+  expect(boardAt('2026-10-10T02:00+02:00', network).departures[0].isLast).toBe(false);
+});
+
+test('trips that differ only before the stop are one row', () => {
+  const network = networkOf([
+    { calls: 'A 08:00, B 08:10' },
+    { calls: 'Z 07:50, A 08:00, B 08:10' },
+  ]);
+  const [first, second] = timesOf(boardAt('2026-10-05T07:00+02:00', network).departures);
+
+  expect(second).toBeGreaterThan(first);
+});

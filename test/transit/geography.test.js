@@ -1,6 +1,7 @@
 import { encode } from '@googlemaps/polyline-codec';
 import * as fc from 'fast-check';
 
+import { stopAcrossTheRoad } from '../../src/transit/acrossTheRoad';
 import { metresBetween } from '../../src/transit/distance';
 import { createGrid } from '../../src/transit/grid';
 import { clusterPlaces, markersIn, regionOpening } from '../../src/transit/mapClusters';
@@ -9,6 +10,7 @@ import { nearest } from '../../src/transit/nearest';
 import { createPlaceFinder } from '../../src/transit/places';
 import { pathBetween } from '../../src/transit/routePath';
 import { forAll } from '../support/forAll';
+import { networkOf } from '../support/networks';
 
 const CENTRE = { lat: 37, lng: -6 };
 
@@ -81,4 +83,26 @@ test('a ride’s path is the part of the shape between its stops', () => {
   expect([...new Set(pathBetween(pattern, { s: encode(shape) }, 1, 2).map(metresNorth))]).toEqual([
     1000, 1500, 2000,
   ]);
+});
+
+test('a ride from a loop’s second visit to a stop leaves the loop out', () => {
+  const stops = [at(0), at(5000), at(0), at(0, 1000)];
+  const path = pathBetween({ shapeId: 's', stops }, { s: encode(stops) }, 2, 3);
+
+  expect(Math.max(...path.map(({ lat }) => lat))).toBe(37);
+});
+
+test('across the road is the namesake going back, not a closer one going the same way', () => {
+  const network = networkOf(
+    [{ calls: 'A 08:00, B 08:01, Z 08:30' }, { calls: 'Z 09:00, C 09:30', direction: 'return' }],
+    {
+      stops: {
+        A: { name: 'Hospital', ...at(0) },
+        B: { name: 'Hospital', ...at(20) },
+        C: { name: 'Hospital', ...at(90) },
+      },
+    }
+  );
+
+  expect(stopAcrossTheRoad(network, network.stopById.get('A')).id).toBe('C');
 });

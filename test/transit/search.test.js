@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { searchLines } from '../../src/transit/lines';
-import { indexByText, search } from '../../src/transit/stopSearch';
+import { indexByText, search } from '../../src/transit/textSearch';
 import { forAll } from '../support/forAll';
 
 const find = (query, names) =>

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import MissingFavourite from './MissingFavourite';
+import { useOpenStop } from '../connected/useOpeners';
 import FavouriteEditor from './components/FavouriteEditor';
 import FavouriteHeading from './components/FavouriteHeading';
 import { useNetwork } from '../../state/network/NetworkContext';
@@ -13,7 +13,7 @@ import { useRemoveFavourite } from '../connected/useRemoveFavourite';
 import Panel from '../shared/Panel';
 
 const StopCard = ({ favourite, stop }) => {
-  const navigation = useNavigation();
+  const openStop = useOpenStop(favourite.viaLineId);
   const { placeOf } = useNetwork();
   const { edit } = useFavouriteActions();
   const removeFavourite = useRemoveFavourite();
@@ -31,9 +31,7 @@ const StopCard = ({ favourite, stop }) => {
         favourite={favourite}
         stopName={stop.name}
         town={placeOf(stop).town}
-        onOpen={() =>
-          navigation.navigate('StopDetail', { stopId: stop.id, viaLineId: favourite.viaLineId })
-        }
+        onOpen={() => openStop(stop.id)}
         onEdit={() => setIsEditing(true)}
       />
       <NextDepartures stop={stop} board={board} />

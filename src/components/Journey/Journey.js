@@ -13,6 +13,7 @@ import layout from '../../styles/layout';
 import { minutesTaken, stepsOf } from '../../transit/planner/journeys';
 import LineNotices from '../connected/LineNotices';
 import StatusBanner from '../connected/StatusBanner';
+import { useOpenStop } from '../connected/useOpeners';
 import Footnote from '../shared/Footnote';
 import HeaderPill from '../shared/HeaderPill';
 import IconAction from '../shared/IconAction';
@@ -29,6 +30,7 @@ const Journey = ({ navigation }) => {
   const { placeOf, timetable } = useNetwork();
   const { draft, openJourney: journey } = useTrip();
   const today = useToday();
+  const openStop = useOpenStop();
   const { factsOf, routeIds, hasFares } = useRideFacts([journey]);
   const [originName, destinationName] = [draft.origin, draft.destination].map((place) =>
     placeName(place, t)
@@ -36,7 +38,7 @@ const Journey = ({ navigation }) => {
 
   const share = () =>
     system.share(journeyAsText(journey, { originName, destinationName, factsOf }, text));
-  const openStop = (stop) => navigation.navigate('StopDetail', { stopId: stop.id });
+
   const openLine = ({ line, direction }) =>
     navigation.navigate('LineDetail', { lineId: line.id, direction });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { FlatList } from 'react-native';
 
 import RouteMap from './RouteMap';
@@ -9,6 +9,7 @@ import { useNetwork } from '../../state/network/NetworkContext';
 import layout from '../../styles/layout';
 import LineHeading from '../connected/LineHeading';
 import StatusBanner from '../connected/StatusBanner';
+import { useOpenStop } from '../connected/useOpeners';
 import Panel from '../shared/Panel';
 import PatternStop from '../shared/PatternStop';
 import PillButton from '../shared/PillButton';
@@ -19,21 +20,18 @@ const LineRoute = ({ line, shapes, sources, firstDirection }) => {
   const { t } = useText();
   const navigation = useNavigation();
   const { placeOf, listedStops, shapes: feedShapes } = useNetwork();
-  const way = useDirection(line, firstDirection);
-  const { direction, variants } = way;
+  const choice = useDirection(line, firstDirection);
+  const { direction, variants } = choice;
   const [chosenVariant, setChosenVariant] = useState(null);
   const pattern = variants.includes(chosenVariant) ? chosenVariant : variants[0];
 
-  const openStop = useCallback(
-    (stopId) => navigation.navigate('StopDetail', { stopId, viaLineId: line.id }),
-    [navigation, line.id]
-  );
+  const openStop = useOpenStop(line.id);
   const openTimetable = () => navigation.navigate('Timetable', { lineId: line.id, direction });
 
   const header = (
     <>
       <StatusBanner sources={sources} extras={[listedStops, feedShapes]} />
-      <LineHeading line={line} way={way}>
+      <LineHeading line={line} directionChoice={choice}>
         <Panel>
           {variants.length > 1 && (
             <VariantField variants={variants} chosen={pattern} onChoose={setChosenVariant} />
@@ -57,6 +55,8 @@ const LineRoute = ({ line, shapes, sources, firstDirection }) => {
       data={pattern.stops}
       keyExtractor={(stop, position) => `${position} ${stop.id}`}
       ListHeaderComponent={header}
+      // Android would detach the header's map as it scrolls away, and blank it.
+      removeClippedSubviews={false}
       renderItem={({ item, index }) => (
         <PatternStop
           pattern={pattern}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import MapOverlay from './components/MapOverlay';
-import Sheet from './components/Sheet';
+import TitledSheet from './components/TitledSheet';
 import { useMapFocus } from './useMapFocus';
 import { useText } from '../../i18n/useText';
 import { useNetwork } from '../../state/network/NetworkContext';
@@ -15,7 +15,6 @@ import MapCanvas from '../connected/MapCanvas';
 import { useOpenPlanner } from '../connected/useOpeners';
 import HeaderPill from '../shared/HeaderPill';
 import PillButton from '../shared/PillButton';
-import PlaceBanner from '../shared/PlaceBanner';
 import { placeName } from '../shared/placeText';
 
 /** Picks a trip's `end` on the map: a stop, or any point. */
@@ -25,17 +24,22 @@ const MapPick = ({ navigation, route }) => {
   const { network, placeOf } = useNetwork();
   const openPlanner = useOpenPlanner();
   const { mapProps, selected, select } = useMapFocus({ places: network.stops, kind: 'stop' });
-  const selectPoint = useCallback((point) => select({ id: 'point', ...point }), [select]);
+  const selectPoint = useCallback(
+    (point) => select({ id: 'point', isBarePoint: true, ...point }),
+    [select]
+  );
   const unselect = useCallback(() => select(null), [select]);
 
   const renderSheet = () => {
-    const { id, lat, lng } = selected;
+    const { isBarePoint, lat, lng } = selected;
     const [{ place: closestStop }] = nearest(network.stops, selected, 1);
-    const place =
-      id === 'point' ? { kind: 'point', lat, lng, near: closestStop.name } : stopAsPlace(selected);
+    const place = isBarePoint
+      ? { kind: 'point', lat, lng, near: closestStop.name }
+      : stopAsPlace(selected);
     return (
-      <Sheet
-        banner={<PlaceBanner title={placeName(place, t)} detail={placeOf(closestStop).town} />}
+      <TitledSheet
+        title={placeName(place, t)}
+        detail={placeOf(closestStop).town}
         onClose={unselect}>
         <SafeAreaView edges={['bottom']} style={styles.confirm}>
           <PillButton
@@ -44,7 +48,7 @@ const MapPick = ({ navigation, route }) => {
             onPress={() => openPlanner({ [end]: place })}
           />
         </SafeAreaView>
-      </Sheet>
+      </TitledSheet>
     );
   };
 

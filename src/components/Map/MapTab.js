@@ -1,11 +1,13 @@
 import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import MapSheet from './MapSheet';
 import MapStatus from './MapStatus';
+import NearestSheet from './NearestSheet';
+import StopSheet from './StopSheet';
 import LocateButton from './components/LocateButton';
 import MapControls from './components/MapControls';
 import MapOverlay from './components/MapOverlay';
+import SalesPointSheet from './components/SalesPointSheet';
 import { useMapFocus } from './useMapFocus';
 import { useText } from '../../i18n/useText';
 import { useServices } from '../../state/ServicesContext';
@@ -27,14 +29,14 @@ const MapTab = ({ navigation, route }) => {
   const showsStops = layer === 'stop';
   const salesPoints = useResource(!showsStops && SALES_POINTS);
   const places = showsStops ? network?.stops : salesPoints.data;
-  const { mapProps, selected, select, centreOn, show } = useMapFocus({
+  const { mapProps, selected, select, centreOn, liftAboveSheet, show } = useMapFocus({
     places,
     kind: layer,
     position: rider.position,
   });
   const [wantsNearest, setWantsNearest] = useState(false);
   const canListNearest = Boolean(rider.position && places);
-  const hasSheet = Boolean(selected && places) || (wantsNearest && canListNearest);
+  const showsNearest = wantsNearest && canListNearest && !selected;
 
   useEffect(() => {
     if (!stopId) return;
@@ -52,15 +54,15 @@ const MapTab = ({ navigation, route }) => {
     navigation.setParams({ layer: chosen });
   };
 
-  const listNearest = () => {
-    show(null, rider.position);
-    setWantsNearest(true);
-    rider.findPosition();
+  const moveToRider = async (move) => {
+    const position = await rider.findPosition();
+    if (position) move(position);
   };
 
-  const locate = async () => {
-    const position = await rider.findPosition();
-    if (position) centreOn(position);
+  const listNearest = () => {
+    select(null);
+    setWantsNearest(true);
+    moveToRider(liftAboveSheet);
   };
 
   return (
@@ -88,14 +90,19 @@ const MapTab = ({ navigation, route }) => {
           isEmpty={places?.length === 0}
         />
       </MapOverlay>
-      {MapView && rider.permission === 'granted' && !hasSheet && <LocateButton onPress={locate} />}
-      {hasSheet && (
-        <MapSheet
+      {MapView && rider.permission === 'granted' && !selected && !showsNearest && (
+        <LocateButton onPress={() => moveToRider(centreOn)} />
+      )}
+      {selected && showsStops && <StopSheet stop={selected} onClose={closeSheet} />}
+      {selected && !showsStops && (
+        <SalesPointSheet point={selected} position={rider.position} onClose={closeSheet} />
+      )}
+      {showsNearest && (
+        <NearestSheet
           showsStops={showsStops}
           places={places}
-          selected={selected}
           position={rider.position}
-          onShow={show}
+          onShowSalesPoint={show}
           onClose={closeSheet}
         />
       )}

@@ -4,10 +4,12 @@ import { useMapPins } from './useMapPins';
 import { useConsortium } from '../../state/saved/settings';
 import { STREET_SPAN, isInArea, regionAround } from '../../transit/mapRegion';
 
-/** What the map is looking at: its pins and region, and the `selected` place. */
+/** What the map is looking at: its pins and region, and the `selected` place or bare point. */
 export const useMapFocus = ({ places, kind, position }) => {
   const consortium = useConsortium();
-  const [selected, select] = useState(null);
+  const [picked, select] = useState(null);
+  // Looked up each time, because a refresh replaces the stops with those of a new network.
+  const selected = picked?.isBarePoint ? picked : places?.find(({ id }) => id === picked?.id);
   const { mapProps, moveTo } = useMapPins({ places, kind, selected, onSelect: select });
   const hasCentred = useRef(false);
 
@@ -24,15 +26,18 @@ export const useMapFocus = ({ places, kind, position }) => {
     if (position && !hasCentred.current && isInArea(consortium, position)) centreOn(position);
   }, [position, consortium, centreOn]);
 
-  /** Selects a place, or none, and moves to it or to another point. */
-  const show = useCallback(
-    (place, point = place) => {
-      select(place);
-      // A little to the south, which lifts the point clear of the sheet.
-      centreOn({ lat: point.lat - STREET_SPAN / 4, lng: point.lng });
-    },
+  const liftAboveSheet = useCallback(
+    ({ lat, lng }) => centreOn({ lat: lat - STREET_SPAN / 4, lng }),
     [centreOn]
   );
 
-  return { mapProps, selected, select, centreOn, show };
+  const show = useCallback(
+    (place) => {
+      select(place);
+      liftAboveSheet(place);
+    },
+    [liftAboveSheet]
+  );
+
+  return { mapProps, selected, select, centreOn, liftAboveSheet, show };
 };

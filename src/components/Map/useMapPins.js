@@ -4,13 +4,14 @@ import { clusterKind } from '../../data/pinImages';
 import { useText } from '../../i18n/useText';
 import { useFavourites } from '../../state/saved/favourites';
 import { useConsortium } from '../../state/saved/settings';
-import { clusterPlaces, markersIn, regionOpening } from '../../transit/mapClusters';
+import { clusterPlaces, isClusterId, markersIn, regionOpening } from '../../transit/mapClusters';
 import { consortiumRegion } from '../../transit/mapRegion';
+import { uniqueBy } from '../../transit/uniqueBy';
 import { toPin } from '../shared/toPin';
 
 /**
  * A browsable map of `places` of one `kind`: the props for MapCanvas, and `moveTo(region)`.
- * Only what is in view gets a pin. Favourite stops and the `selected` place never hide in a cluster.
+ * Places get a pin while in view; favourite stops and the `selected` place always have their own.
  */
 export const useMapPins = ({ places, kind, selected, onSelect }) => {
   const { t } = useText();
@@ -48,14 +49,12 @@ export const useMapPins = ({ places, kind, selected, onSelect }) => {
       ...starred.map((stop) => toPin(stop, 'favourite')),
       ...(selected ? [toPin(selected, 'selected')] : []),
     ];
-    // A place listed twice keeps its last pin.
-    return [...new Map(all.map((pin) => [pin.id, pin])).values()];
+    return uniqueBy(all, ({ id }) => id);
   }, [clusters, regionInView, kind, starred, selected, t]);
 
   const onPinPress = useCallback(
     (id) => {
-      // Clusters are numbered; places have the portal's ids.
-      if (typeof id === 'number') return moveTo(regionOpening(clusters, id));
+      if (isClusterId(id)) return moveTo(regionOpening(clusters, id));
       const place = places.find((each) => each.id === id);
       return place && onSelect(place);
     },

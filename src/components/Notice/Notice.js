@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { noticeTitle } from '../shared/noticeTitle';
 import Paragraph from './components/Paragraph';
 import { useText } from '../../i18n/useText';
 import { useServices } from '../../state/ServicesContext';
@@ -40,7 +41,7 @@ const Notice = ({ navigation, route }) => {
         <View style={[layout.gutter, layout.controls]}>
           <MutedText variant="labelLarge">{format.date(notice.firstDay)}</MutedText>
           <Text role="heading" variant="headlineSmall">
-            {notice.title || t('news.notice')}
+            {noticeTitle(notice, t)}
           </Text>
           {!hasBody && notice.summary !== '' && <Text variant="bodyLarge">{notice.summary}</Text>}
         </View>

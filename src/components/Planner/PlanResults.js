@@ -14,9 +14,10 @@ import Footnote from '../shared/Footnote';
 import ListRow from '../shared/ListRow';
 import Message from '../shared/Message';
 import SectionHeading from '../shared/SectionHeading';
+import UnpublishedLines from '../shared/UnpublishedLines';
 
 const PlanResults = ({ plan }) => {
-  const { direct, indirect, walk, whyEmpty } = plan;
+  const { direct, indirect, walk, unpublishedLines, whyEmpty } = plan;
   const { t, format } = useText();
   const navigation = useNavigation();
   const { setOpenJourney } = useTrip();
@@ -57,6 +58,7 @@ const PlanResults = ({ plan }) => {
             })}
           />
         )}
+        <UnpublishedLines lines={unpublishedLines} />
         {direct.length === 0 && !whyEmpty && (
           <ListRow icon="information-outline" title={t('planner.noDirect')} />
         )}

@@ -7,7 +7,7 @@ import { useImportProgress } from '../../state/network/feedResources';
 import { useNow } from '../../state/useNow';
 import { publicationOf } from '../../transit/calendar';
 import StatusBanner from '../connected/StatusBanner';
-import ConfirmDialog from '../shared/ConfirmDialog';
+import DeleteDialog from '../shared/DeleteDialog';
 import ListRow from '../shared/ListRow';
 import Loading from '../shared/Loading';
 import Panel from '../shared/Panel';
@@ -65,10 +65,9 @@ const DataSettings = () => {
         />
       </Panel>
       {isConfirming && (
-        <ConfirmDialog
+        <DeleteDialog
           title={t('data.clearTitle')}
           body={t('data.clearBody')}
-          confirmLabel={t('common.delete')}
           onConfirm={clearCache}
           onClose={() => setIsConfirming(false)}
         />

@@ -7,17 +7,13 @@ import { useText } from '../../i18n/useText';
 import { useNetwork } from '../../state/network/NetworkContext';
 import { useStopBoard } from '../../state/useStopBoard';
 import layout from '../../styles/layout';
+import { rowKeyOf } from '../../transit/board';
 import LineNotices from '../connected/LineNotices';
 import StatusBanner from '../connected/StatusBanner';
 import { useOpenTimetableAt } from '../connected/useOpeners';
 import BoardRemarks from '../shared/BoardRemarks';
 import BoardRow from '../shared/BoardRow';
 import SectionHeading from '../shared/SectionHeading';
-
-const keyOf = ({ time, trip, position, line, direction }) =>
-  trip
-    ? `${time} ${trip.pattern.index} ${trip.pattern.trips.indexOf(trip)} ${position}`
-    : `${time} ${line.id} ${direction}`;
 
 const StopBoard = ({ stop, viaLineId }) => {
   const { t } = useText();
@@ -42,7 +38,9 @@ const StopBoard = ({ stop, viaLineId }) => {
   return (
     <FlatList
       data={board.departures}
-      keyExtractor={keyOf}
+      keyExtractor={rowKeyOf}
+      // Android would detach the header's map as it scrolls away, and blank it.
+      removeClippedSubviews={false}
       ListHeaderComponent={header}
       renderItem={({ index }) => (
         <View style={layout.gutter}>

@@ -9,7 +9,7 @@ import { useNetwork } from '../../state/network/NetworkContext';
 import layout from '../../styles/layout';
 import { stopAsPlace } from '../../transit/tripEnds';
 import StatusBanner from '../connected/StatusBanner';
-import { useOpenPlanner } from '../connected/useOpeners';
+import { useOpenPlanner, useOpenStop } from '../connected/useOpeners';
 import ListRow from '../shared/ListRow';
 import Message from '../shared/Message';
 import StopRow from '../shared/StopRow';
@@ -21,15 +21,18 @@ const SearchResults = ({ query, end, isForMap }) => {
   const { placeOf, timetable, listedStops } = useNetwork();
   const { stops, towns, favouriteOf } = useStopSearch(query);
   const openPlanner = useOpenPlanner();
+  const openStop = useOpenStop();
   const offersShortcuts = end && !query.trim();
 
   const chooseStop = useCallback(
     (stop) => {
+      const hasPin = stop.calls.length > 0;
       if (end) openPlanner({ [end]: stopAsPlace(stop) });
-      else if (isForMap) navigation.popTo('Tabs', { screen: 'Map', params: { stopId: stop.id } });
-      else navigation.navigate('StopDetail', { stopId: stop.id });
+      else if (isForMap && hasPin)
+        navigation.popTo('Tabs', { screen: 'Map', params: { stopId: stop.id } });
+      else openStop(stop.id);
     },
-    [end, isForMap, navigation, openPlanner]
+    [end, isForMap, navigation, openPlanner, openStop]
   );
 
   const header = (

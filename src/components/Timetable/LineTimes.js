@@ -21,8 +21,8 @@ import { useDirection } from '../shared/useDirection';
 const LineTimes = ({ line, network, sources, firstDirection, firstStopId }) => {
   const { t, format } = useText();
   const { placeOf } = useNetwork();
-  const way = useDirection(line, firstDirection);
-  const { direction, variants } = way;
+  const choice = useDirection(line, firstDirection);
+  const { direction, variants } = choice;
   const table = useTimetable(network, { line, direction, variants, firstStopId });
   const noteOn = useTripNotes(network, line.routeIds);
   const [openKey, setOpenKey] = useState(null);
@@ -36,7 +36,7 @@ const LineTimes = ({ line, network, sources, firstDirection, firstStopId }) => {
   const header = (
     <>
       <StatusBanner sources={sources} />
-      <LineHeading line={line} way={way}>
+      <LineHeading line={line} directionChoice={choice}>
         <Segments options={dayTypes} value={table.dayType} onChange={table.setDayType} />
         <StopField
           stops={table.stops}

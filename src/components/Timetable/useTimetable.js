@@ -1,19 +1,20 @@
 import { useMemo, useState } from 'react';
 
 import { useNow } from '../../state/useNow';
-import { dayTypeOf, serviceDayAt } from '../../transit/calendar';
+import { dayTypeOf } from '../../transit/calendar';
 import { firstBusyStop, stopsOfVariants } from '../../transit/lineRoutes';
-import { findNextRow, lineTimetable } from '../../transit/lineTimetable';
+import { dayInProgress, findNextRow, lineTimetable } from '../../transit/lineTimetable';
 
-/** The rider's choice of stop and day type, opening on today's, and the times that go with it. */
+/** The rider's choice of stop and day type, today's until they choose, and the times that go with it. */
 export const useTimetable = (network, { line, direction, variants, firstStopId }) => {
   const now = useNow();
-  const today = serviceDayAt(network, now);
-  const [dayType, setDayType] = useState(dayTypeOf(network, today));
   const [stopId, setStopId] = useState(firstStopId);
+  const [chosenDayType, setDayType] = useState(null);
 
   const stops = useMemo(() => stopsOfVariants(variants), [variants]);
   const stop = stops.find(({ id }) => id === stopId) ?? firstBusyStop(variants[0]);
+  const today = dayInProgress(network, { line, direction, stop }, now);
+  const dayType = chosenDayType ?? dayTypeOf(network, today);
   const table = useMemo(
     () => lineTimetable(network, { line, direction, stop, dayType }, today),
     [network, line, direction, stop, dayType, today]

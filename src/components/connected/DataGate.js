@@ -8,6 +8,7 @@ import layout from '../../styles/layout';
 import Loading from '../shared/Loading';
 import Message from '../shared/Message';
 import PillButton from '../shared/PillButton';
+import { errorText } from '../shared/errorText';
 
 const Waiting = ({ source }) => {
   const { t } = useText();
@@ -22,11 +23,7 @@ const Waiting = ({ source }) => {
       <Message
         icon={isOnline ? 'cloud-alert-outline' : 'cloud-off-outline'}
         title={isOnline ? t('errors.title') : t('errors.offlineTitle')}
-        body={
-          isOnline
-            ? t(`errors.reasons.${source.error.reason ?? 'malformed'}`)
-            : t('errors.offlineBody')
-        }>
+        body={isOnline ? errorText(source.error, t) : t('errors.offlineBody')}>
         <PillButton look="filled" icon="refresh" label={t('common.retry')} onPress={source.retry} />
       </Message>
     </ScrollView>

@@ -7,19 +7,14 @@ import DirectionToggle from '../shared/DirectionToggle';
 import LineRow from '../shared/LineRow';
 
 /** A line's name, notices and choice of direction (from useDirection), over further controls. */
-const LineHeading = ({ line, way, children }) => {
+const LineHeading = ({ line, directionChoice, children }) => {
   const { placeOf } = useNetwork();
   return (
     <>
       <LineRow line={line} />
       <LineNotices routeIds={line.routeIds} />
       <View style={layout.controls}>
-        <DirectionToggle
-          ways={way.ways}
-          direction={way.direction}
-          placeOf={placeOf}
-          onChange={way.setDirection}
-        />
+        <DirectionToggle choice={directionChoice} placeOf={placeOf} />
         {children}
       </View>
     </>

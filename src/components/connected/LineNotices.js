@@ -17,6 +17,7 @@ import { noticesAbout } from '../../transit/notices';
 import Callout from '../shared/Callout';
 import Panel from '../shared/Panel';
 import Row from '../shared/Row';
+import { noticeTitle } from '../shared/noticeTitle';
 
 /** One row for the notices on some routes, in force now or `at` another time, so departures stay in view. */
 const LineNotices = ({ routeIds, at }) => {
@@ -50,10 +51,10 @@ const LineNotices = ({ routeIds, at }) => {
   return (
     <Panel style={[styles.panel, { backgroundColor: colors.accentContainer }]}>
       <Row label={spoken(t('news.notice'), newest.title, more)} onPress={open} style={styles.row}>
-        <Icon source="bullhorn-outline" size={20} color={colors.onAccentContainer} />
+        <Icon source="bullhorn-outline" size={sizes.inlineIcon} color={colors.onAccentContainer} />
         <View style={layout.fill}>
           <Text variant="labelLarge" style={onTint}>
-            {newest.title || t('news.notice')}
+            {noticeTitle(newest, t)}
           </Text>
           {more && (
             <Text variant="bodySmall" style={onTint}>
@@ -61,7 +62,7 @@ const LineNotices = ({ routeIds, at }) => {
             </Text>
           )}
         </View>
-        <Icon source="chevron-right" size={20} color={colors.onAccentContainer} />
+        <Icon source="chevron-right" size={sizes.inlineIcon} color={colors.onAccentContainer} />
       </Row>
     </Panel>
   );

@@ -3,6 +3,7 @@ import { useCacheActions } from '../../state/cache/useCacheActions';
 import { useIsOnline } from '../../state/useIsOnline';
 import { useNow } from '../../state/useNow';
 import Callout from '../shared/Callout';
+import { errorText } from '../shared/errorText';
 
 /**
  * Says when the data on screen is not straight from the portal, and how old it is. `sources` are what
@@ -37,7 +38,7 @@ const StatusBanner = ({ sources = [], extras = [] }) => {
     );
   }
   if (failed.length > 0) {
-    const problem = t(`errors.reasons.${failed[0].error.reason ?? 'malformed'}`);
+    const problem = errorText(failed[0].error, t);
     return (
       <Callout
         icon="cloud-alert-outline"

@@ -13,6 +13,14 @@ export const useOpenLine = () => {
   );
 };
 
+export const useOpenStop = (viaLineId) => {
+  const navigation = useNavigation();
+  return useCallback(
+    (stopId) => navigation.navigate('StopDetail', { stopId, viaLineId }),
+    [navigation, viaLineId]
+  );
+};
+
 /** Opens the planner with an `origin` or `destination` filled in. */
 export const useOpenPlanner = () => {
   const navigation = useNavigation();

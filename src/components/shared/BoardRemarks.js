@@ -1,25 +1,16 @@
 import Callout from './Callout';
-import { firstFew } from '../../i18n/joinParts';
+import UnpublishedLines from './UnpublishedLines';
 import { useText } from '../../i18n/useText';
 
 /** What a rider must know to read a board: a holiday, unpublished timetables, or why it is empty. */
 const BoardRemarks = ({ board }) => {
   const { t } = useText();
   const { isHoliday, unpublishedLines, departures, hasFeedLines } = board;
-  const codes = firstFew(
-    unpublishedLines.map(({ code }) => code),
-    5
-  );
   const isEmpty = departures.length === 0 && unpublishedLines.length === 0;
   return (
     <>
       {isHoliday && <Callout icon="calendar-star" text={t('board.holiday')} />}
-      {codes !== '' && (
-        <Callout
-          icon="calendar-alert"
-          text={t('board.unpublished', { codes, count: unpublishedLines.length })}
-        />
-      )}
+      <UnpublishedLines lines={unpublishedLines} />
       {isEmpty && (
         <Callout
           icon="information-outline"

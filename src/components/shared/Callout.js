@@ -4,6 +4,7 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import Panel from './Panel';
 import PillButton from './PillButton';
 import layout from '../../styles/layout';
+import sizes from '../../styles/sizes';
 import spacing from '../../styles/spacing';
 
 /** A remark that the rider should not miss, with an optional `{ label, onPress }`. */
@@ -17,7 +18,7 @@ const Callout = ({ icon, text, action }) => {
         aria-live="polite"
         aria-label={text}
         style={[layout.row, styles.remark]}>
-        <Icon source={icon} size={20} color={colors.onAccentContainer} />
+        <Icon source={icon} size={sizes.inlineIcon} color={colors.onAccentContainer} />
         <Text variant="bodyMedium" style={[layout.fill, { color: colors.onAccentContainer }]}>
           {text}
         </Text>

@@ -5,7 +5,7 @@ import ChoiceRow from './ChoiceRow';
 import ListRow from './ListRow';
 import SearchPill from './SearchPill';
 import { useText } from '../../i18n/useText';
-import { indexByText, search } from '../../transit/stopSearch';
+import { indexByText, search } from '../../transit/textSearch';
 
 const SEARCHABLE_FROM = 12;
 

@@ -78,7 +78,7 @@ const DepartureRow = ({
         <LineBadge code={code} />
         {!isStacked && details}
         <View style={styles.when}>
-          <Text variant="titleLarge" style={[layout.figures, styles.figure]}>
+          <Text variant="heading" style={layout.figures}>
             {when}
           </Text>
           <MutedText variant="bodySmall" style={layout.figures}>
@@ -98,7 +98,6 @@ const styles = StyleSheet.create({
   ownLine: { width: '100%' },
   destination: { lineHeight: 20, marginBottom: 2 },
   when: { alignItems: 'flex-end' },
-  figure: { fontSize: 20, lineHeight: 24 },
 });
 
 export default memo(DepartureRow);

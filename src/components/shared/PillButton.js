@@ -40,7 +40,7 @@ const PillButton = ({
         onPress={() => onPress()}
         style={[styles.shape, styles.target]}>
         <View style={[layout.row, styles.content]}>
-          {icon && <Icon source={icon} size={20} color={color} />}
+          {icon && <Icon source={icon} size={sizes.inlineIcon} color={color} />}
           <Text variant="labelLarge" style={[layout.shrink, { color }]}>
             {label}
           </Text>

@@ -12,7 +12,7 @@ const PlaceBanner = ({ title, detail, children }) => {
   return (
     <View style={[styles.banner, { backgroundColor: colors.accent }]}>
       <View accessible role="heading" aria-label={spoken(title, detail)} style={layout.fill}>
-        <Text variant="titleLarge" style={[styles.title, onAccent]}>
+        <Text variant="heading" style={onAccent}>
           {title}
         </Text>
         {Boolean(detail) && (
@@ -37,7 +37,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: spacing.small,
     borderTopRightRadius: spacing.small,
   },
-  title: { fontSize: 19, lineHeight: 24 },
 });
 
 export default PlaceBanner;

@@ -9,7 +9,7 @@ import spacing from '../../styles/spacing';
 const SectionHeading = ({ title, detail, children }) => (
   <View style={[layout.wrap, layout.gutter, styles.heading]}>
     <View style={layout.shrink}>
-      <Text role="heading" variant="titleLarge" style={styles.title}>
+      <Text role="heading" variant="heading">
         {title}
       </Text>
       <MutedText>{detail}</MutedText>
@@ -24,7 +24,6 @@ const styles = StyleSheet.create({
     marginTop: spacing.large,
     marginBottom: spacing.small,
   },
-  title: { fontSize: 18, lineHeight: 24 },
 });
 
 export default SectionHeading;

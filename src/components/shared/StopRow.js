@@ -18,7 +18,7 @@ const StopRow = ({ stop, favourite, placeOf, metres, onPress }) => {
         dotted(placeOf(stop).town, firstFew(codes, 3)),
         destinations.length > 0
           ? t('line.towards', { place: firstFew(destinations, 2) })
-          : t('search.arrivalsOnly'),
+          : codes.length > 0 && t('search.arrivalsOnly'),
       ]}
       value={metres !== undefined && format.distance(metres)}
       onPress={() => onPress(stop)}

@@ -2,6 +2,8 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import sizes from '../../styles/sizes';
+
 const ToastContext = createContext(null);
 
 /** Gives `showToast(text, { label, onPress })`; the action is optional. */
@@ -37,6 +39,9 @@ const ToastProvider = ({ children }) => {
   );
 };
 
-const styles = StyleSheet.create({ aboveTabs: { bottom: 64 }, action: { minHeight: 48 } });
+const styles = StyleSheet.create({
+  aboveTabs: { bottom: sizes.tabBar },
+  action: { minHeight: sizes.target },
+});
 
 export default ToastProvider;

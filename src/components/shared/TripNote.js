@@ -2,7 +2,7 @@ import IconText from './IconText';
 import { spoken } from '../../i18n/joinParts';
 import { useText } from '../../i18n/useText';
 
-const wordsOf = (note, t) => (note?.isUnconfirmed ? t('notes.unconfirmed') : note?.text);
+const wordsOf = (note, t) => (note?.caution ? t(`notes.cautions.${note.caution}`) : note?.text);
 
 /** A note as part of its row's spoken label. */
 export const spokenNote = (note, t) =>

@@ -7,3 +7,5 @@ export const placeName = (place, t) => {
   if (place.kind === 'location') return t('planner.myLocation');
   return place.kind === 'point' ? t('planner.pointNear', { name: place.near }) : place.name;
 };
+
+export const salesPointName = (point, t) => point.name || t('map.salesPoint');

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { DAY_MS } from '../../transit/days';
-import { cleanText, softenCapitals } from '../names';
+import { cleanText, tidyName } from '../names';
 
 export const code = z
   .union([z.string(), z.number()])
@@ -17,7 +17,7 @@ export const text = z
   .nullish()
   .transform((value) => cleanText(value ?? ''));
 
-export const properName = text.transform(softenCapitals);
+export const properName = text.transform(tidyName);
 
 // The portal writes 0 where it has no position or no price.
 export const coordinate = number.refine((degrees) => degrees !== 0 && Math.abs(degrees) <= 90);

@@ -31,6 +31,7 @@ export const fetchListedStops = async (portal) => {
   return toStops(portal, paradas).map((stop, index) => ({
     ...stop,
     town: townName(paradas[index]) || null,
+    municipality: paradas[index].municipio,
     zone: paradas[index].idZona || null,
   }));
 };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { code, coordinate, properName, rowsOf, text } from './fields';
 import { townName } from './townName';
-import { softenCapitals } from '../names';
+import { tidyName } from '../names';
 
 const position = coordinate.nullable().catch(null);
 
@@ -18,7 +18,7 @@ const row = z.object({
 
 const reply = z.object({ puntosVenta: rowsOf(row) });
 
-const toShopType = (type) => (/^otros?$/i.test(type) ? '' : softenCapitals(type.toUpperCase()));
+const toShopType = (type) => (/^otros?$/i.test(type) ? '' : tidyName(type.toUpperCase()));
 
 /** The portal gives no names or hours, and every point both sells and tops up. */
 export const fetchSalesPoints = async (portal) => {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { clockMinutes, code, day, direction, properName, rowsOf, text } from './fields';
 import { MINUTE_MS, clockTime, dateOf, twoDigits } from '../../transit/days';
 import { instantAt, wallClockAt } from '../../transit/madridTime';
+import { uniqueBy } from '../../transit/uniqueBy';
 import { identifyLine } from '../names';
 
 const ALIGHTING_ONLY = '2';
@@ -45,6 +46,7 @@ const fetchWindow = async (portal, stopId, from) => {
       routeId: portal.toAppId(service.idLinea),
       direction: service.sentido,
       headsign: service.destino,
+      // This endpoint is the timetable too: the portal has no estimates.
       realtime: false,
     }));
   return { departures, until: instantAt(horaFin.day, horaFin.minutes) };
@@ -56,6 +58,5 @@ export const fetchStopDepartures = async (portal, stopId, now) => {
   if (until < now + LOOK_AHEAD_MS) {
     departures.push(...(await fetchWindow(portal, stopId, until)).departures);
   }
-  const keyed = departures.map((each) => [`${each.line.id} ${each.direction} ${each.time}`, each]);
-  return [...new Map(keyed).values()];
+  return uniqueBy(departures, (each) => `${each.line.id} ${each.direction} ${each.time}`);
 };

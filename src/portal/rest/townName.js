@@ -1,5 +1,5 @@
 import { foldText } from '../../transit/foldText';
-import { softenCapitals } from '../names';
+import { tidyName } from '../names';
 
 // Seville appends remarks to its towns: "QUINTO (Dos Hermanas) zonaC".
 const REMARKS = / ?\(.*| zona ?[a-z]$/i;
@@ -7,8 +7,8 @@ const OPEN_COUNTRY = 'diseminado';
 
 /** A town as riders know it. A village or estate also names its municipality. */
 export const townName = ({ nucleo, municipio }) => {
-  const town = softenCapitals(nucleo.replace(REMARKS, ''));
-  const municipality = softenCapitals(municipio);
+  const town = tidyName(nucleo.replace(REMARKS, ''));
+  const municipality = tidyName(municipio);
   const [foldedTown, foldedMunicipality] = [town, municipality].map(foldText);
 
   if (!town || foldedTown === OPEN_COUNTRY) return municipality;

@@ -23,9 +23,10 @@ export const storedQuery = (services, consortiumId, { name, lifetime, fetch, isE
     queryKey: [consortiumId, name],
     staleTime: ({ state }) => (isFresh(state.data) ? Infinity : 0),
     queryFn: async (context) => {
-      const { client, queryKey } = context;
+      const { client, queryKey, signal } = context;
       if (!client.getQueryData(queryKey)) {
         const stored = await cache.read(key);
+        signal.throwIfAborted();
         if (isFresh(stored)) return stored;
         if (stored) client.setQueryData(queryKey, stored);
       }

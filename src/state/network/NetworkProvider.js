@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { NetworkContext } from './NetworkContext';
-import { TIMETABLE, networkOf, shapesAfter } from './feedResources';
+import { FEED_QUERY_OPTIONS, TIMETABLE, networkOf, shapesAfter } from './feedResources';
 import { openNetwork } from '../../transit/network';
 import { createPlaceFinder } from '../../transit/places';
 import { limitsSomeNights, nightRouteIds } from '../../transit/tripNotes';
@@ -25,9 +25,10 @@ const useRefinedNetwork = (timetable) => {
 
 /** The feed's only observer, so that opening a screen never starts a download. */
 const NetworkProvider = ({ children }) => {
-  const timetable = useResource(TIMETABLE);
+  const timetable = useResource(TIMETABLE, FEED_QUERY_OPTIONS);
   const listedStops = useResource(LISTED_STOPS);
   const shapes = useResource(timetable.data && shapesAfter(timetable.fetchedAt), {
+    ...FEED_QUERY_OPTIONS,
     enabled: !timetable.isFetching,
   });
   const network = useRefinedNetwork(timetable.data);

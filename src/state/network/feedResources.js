@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { ONE_DAY, ONE_WEEK } from '../../data/lifetimes';
+import { ONE_DAY, ONE_HOUR, ONE_WEEK } from '../../data/lifetimes';
 import { runsOutSoon } from '../../transit/calendar';
 import { openNetwork } from '../../transit/network';
 import { remember } from '../../transit/remember';
@@ -37,6 +37,14 @@ export const shapesAfter = (timetableFetchedAt) => ({
   fetch: ({ consortiumId }, { feedLoader }, { signal }) =>
     feedLoader.loadShapes(consortiumId, { signal }),
 });
+
+// Every permission dialog and share sheet counts as a return to the app, and each try costs 5 MB.
+const isWorthAnotherTry = ({ state }) =>
+  !state.error ||
+  state.error.reason === 'unreachable' ||
+  Date.now() - state.errorUpdatedAt > ONE_HOUR;
+
+export const FEED_QUERY_OPTIONS = { refetchOnWindowFocus: isWorthAnotherTry };
 
 /** How far the feed's download or reading has got, while one is under way. */
 export const useImportProgress = () =>

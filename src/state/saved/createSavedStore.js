@@ -20,6 +20,7 @@ export const createSavedStore = ({ storage, clock }, { name, schema, salvage }) 
   const listeners = new Set();
   let state = { value: salvage(undefined), problem: null };
   let damagedRow = null;
+  const changesWhileUnreadable = [];
 
   const setState = (changes) => {
     state = { ...state, ...changes };
@@ -50,6 +51,13 @@ export const createSavedStore = ({ storage, clock }, { name, schema, salvage }) 
     }
   };
 
+  const reload = async () => {
+    await load();
+    if (state.problem === 'unreadable' || changesWhileUnreadable.length === 0) return;
+    for (const change of changesWhileUnreadable.splice(0)) setState({ value: change(state.value) });
+    await save();
+  };
+
   return {
     load,
     getState: () => state,
@@ -59,9 +67,10 @@ export const createSavedStore = ({ storage, clock }, { name, schema, salvage }) 
     },
     /** Each change starts from the latest value and writes follow in order, so quick taps lose nothing. */
     update: (change) => {
+      if (state.problem === 'unreadable') changesWhileUnreadable.push(change);
       setState({ value: change(state.value) });
       return inTurn(save);
     },
-    settleProblem: () => inTurn(state.problem === 'unreadable' ? load : save),
+    settleProblem: () => inTurn(state.problem === 'unreadable' ? reload : save),
   };
 };

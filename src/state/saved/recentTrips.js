@@ -39,5 +39,9 @@ export const useRecentTrips = () => {
       ];
     });
 
-  return { trips: value.filter(isHere), add, clear: () => store.update(() => []) };
+  return {
+    trips: value.filter(isHere),
+    add,
+    clear: () => store.update((trips) => trips.filter((trip) => !isHere(trip))),
+  };
 };

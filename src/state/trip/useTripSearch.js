@@ -1,60 +1,65 @@
 import { useMemo, useState } from 'react';
 
 import { useTrip } from './TripContext';
-import { MINUTE_MS } from '../../transit/days';
-import { planTrip } from '../../transit/planner/planTrip';
-import { whyNoJourney } from '../../transit/planner/whyNoJourney';
+import { planForRider } from '../../transit/planner/planForRider';
 import { isSamePlace, toTripEnd } from '../../transit/tripEnds';
 import { useServices } from '../ServicesContext';
 import { useNetwork } from '../network/NetworkContext';
 import { useRecentTrips } from '../saved/recentTrips';
+import { useThisMinute } from '../useNow';
 
-const answer = ({ draft, time, position }, network, placeOf) => {
-  const [origin, destination] = [draft.origin, draft.destination].map((place) =>
-    toTripEnd(place, { network, placeOf, position })
-  );
-  if (!origin || !destination) return { problem: 'notServed' };
-
-  const request = { origin, destination, time, arriveBy: draft.arriveBy };
-  const plan = planTrip(network, request);
-  const isEmpty = plan.direct.length + plan.indirect.length === 0 && !plan.walk;
-  return { plan: { ...plan, whyEmpty: isEmpty ? whyNoJourney(network, request) : null } };
-};
-
-/** `search(draft)` and its outcome, which lasts until the draft changes: `isLocating`, a `problem` or a `plan`. */
+/**
+ * `search(draft)` and its outcome, which lasts until the draft changes: `isLocating`, a `problem`,
+ * or a `plan` that keeps up with the clock.
+ */
 export const useTripSearch = () => {
-  const { clock, location } = useServices();
+  const { location } = useServices();
   const { network, placeOf } = useNetwork();
   const { draft: currentDraft, setDraft } = useTrip();
   const recent = useRecentTrips();
-  const [asked, setAsked] = useState(null);
+  const now = useThisMinute();
+  const [lastSearch, setLastSearch] = useState(null);
+  const { status, problem, position } = lastSearch?.draft === currentDraft ? lastSearch : {};
 
   const locate = async () =>
     (await location.askPermission()) === 'granted' ? location.getPosition() : null;
 
   const search = async (draft) => {
     const { origin, destination } = draft;
+    const refusal = (reason) => ({ draft, status: 'refused', problem: reason });
     setDraft(draft);
-    if (!origin || !destination) return setAsked({ draft, problem: 'missingEnd' });
-    if (isSamePlace(origin, destination)) return setAsked({ draft, problem: 'sameEnds' });
+    if (!origin || !destination) return setLastSearch(refusal('missingEnd'));
+    if (isSamePlace(origin, destination)) return setLastSearch(refusal('sameEnds'));
 
     recent.add(origin, destination);
-    // A bus due in the current minute may not have left yet.
-    const time = draft.time ?? Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS;
     if (origin.kind !== 'location' && destination.kind !== 'location')
-      return setAsked({ draft, time });
+      return setLastSearch({ draft, status: 'ready' });
 
-    const locating = { draft, isLocating: true };
-    setAsked(locating);
-    const position = await locate();
-    const located = position ? { draft, time, position } : { draft, problem: 'noPosition' };
-    return setAsked((latest) => (latest === locating ? located : latest));
+    setLastSearch({ draft, status: 'locating' });
+    const found = await locate();
+    const outcome = found ? { draft, status: 'ready', position: found } : refusal('noPosition');
+    return setLastSearch((latest) => (latest.draft === draft ? outcome : latest));
   };
 
-  const outcome = useMemo(() => {
-    if (!network || asked?.draft !== currentDraft) return {};
-    return asked.time ? answer(asked, network, placeOf) : asked;
-  }, [asked, currentDraft, network, placeOf]);
+  const ends = useMemo(() => {
+    if (status !== 'ready' || !network) return null;
+    const toEnd = (place) => toTripEnd(place, { network, placeOf, position });
+    return { origin: toEnd(currentDraft.origin), destination: toEnd(currentDraft.destination) };
+  }, [status, position, currentDraft, network, placeOf]);
 
-  return { search, isLocating: outcome.isLocating, problem: outcome.problem, plan: outcome.plan };
+  const plan = useMemo(() => {
+    const { time, arriveBy } = currentDraft;
+    return (
+      ends?.origin &&
+      ends.destination &&
+      planForRider(network, { ...ends, time: time ?? now, arriveBy }, now)
+    );
+  }, [ends, currentDraft, network, now]);
+
+  return {
+    search,
+    isLocating: status === 'locating',
+    problem: ends && !plan ? 'notServed' : problem,
+    plan,
+  };
 };

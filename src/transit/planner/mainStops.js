@@ -1,6 +1,6 @@
 import { metresBetween } from '../distance';
 import { nearestWithin } from '../nearest';
-import { tripsOf } from '../stopLines';
+import { countTrips } from '../stopLines';
 
 // How far from the centre a main stop may be. A city's terminals lie all around its old town.
 const CENTRAL_METRES = 800;
@@ -14,12 +14,12 @@ const MIN_SHARE = 0.1;
 
 const isEnd = ({ pattern, position }) => position === 0 || position === pattern.stops.length - 1;
 
-const tripsEndingAt = (stop) => tripsOf(stop.calls.filter(isEnd));
+const tripsEndingAt = (stop) => countTrips(stop.calls.filter(isEnd));
 
 /** The busiest stop in the town's inner quarter, which leaves out a busy boundary road. */
 const centreOf = (stops) => {
   // The root lets well served streets count for more without one road outweighing the town.
-  const weighted = stops.map((stop) => ({ stop, weight: Math.sqrt(tripsOf(stop.calls)) }));
+  const weighted = stops.map((stop) => ({ stop, weight: Math.sqrt(countTrips(stop.calls)) }));
   const remotenessOf = (from) =>
     weighted.reduce((sum, { stop, weight }) => sum + weight * metresBetween(from, stop), 0);
   const inner = weighted
@@ -39,11 +39,11 @@ const waysOutAndIn = ({ stops, canBoard, canAlight }, town) => {
   ];
 };
 
-const isTerminal = (stop) => tripsEndingAt(stop) > tripsOf(stop.calls) / 2;
+const isTerminal = (stop) => tripsEndingAt(stop) > countTrips(stop.calls) / 2;
 
 /** The best of a pattern's stops in town, or none if it only skirts the town. */
 const bestStop = (choices, centre) => {
-  const hubs = choices.filter((stop) => tripsEndingAt(stop) > tripsOf(centre.calls) / 2);
+  const hubs = choices.filter((stop) => tripsEndingAt(stop) > countTrips(centre.calls) / 2);
   const terminals = choices.filter(isTerminal);
   const servesTheTown = choices.length >= MIN_CALLS_TO_SERVE;
   return (
@@ -69,7 +69,9 @@ export const mainStops = (stops) => {
     }
   }
   // Journeys end at the first main stop they reach, so a rare trip must not cut the others short.
-  const chosen = stops.filter((stop) => tripsChoosing.get(stop) >= tripsOf(stop.calls) * MIN_SHARE);
+  const chosen = stops.filter(
+    (stop) => tripsChoosing.get(stop) >= countTrips(stop.calls) * MIN_SHARE
+  );
   if (chosen.length === 0) return stops;
   return stops.filter((stop) => nearestWithin(chosen, stop, ACROSS_THE_ROAD_METRES));
 };

@@ -31,7 +31,8 @@ const unbeatenSummaries = (network, request) =>
 const expectRideable = (network, request, { departAt, arriveAt, legs }) => {
   const [opensAt, closesAt] = windowOf(request);
   expect([departAt, arriveAt]).toEqual([legs[0].departAt, legs.at(-1).arriveAt]);
-  expect(departAt >= opensAt && arriveAt <= closesAt).toBe(true);
+  expect(departAt).toBeGreaterThanOrEqual(opensAt);
+  expect(arriveAt).toBeLessThanOrEqual(closesAt);
   expect(placesOf(request.origin).includes(legs[0].from)).toBe(true);
   expect(placesOf(request.destination).includes(legs.at(-1).to)).toBe(true);
   expect(legs.map(({ kind }) => kind).join('')).toMatch(/^(walk)?(ride(walk)?){1,3}$/);
@@ -79,10 +80,12 @@ describe.each([
   });
 
   test('no journey beats one that is offered with a walk or a change', () => {
+    expect.hasAssertions();
     forRandomCases(arriveBy, (network, request) => {
       const offered = planTrip(network, request).indirect.map(summaryOfFound);
 
-      expect(unbeatenSummaries(network, request)).toEqual(expect.arrayContaining(offered));
+      const unbeaten = unbeatenSummaries(network, request);
+      for (const journey of offered) expect(unbeaten).toContain(journey);
     });
   });
 
@@ -109,6 +112,7 @@ describe.each([
   });
 
   test('every journey offered can really be ridden', () => {
+    expect.hasAssertions();
     forRandomCases(arriveBy, (network, request) => {
       const { direct, indirect } = planTrip(network, request);
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { dotted } from '../../../i18n/joinParts';
 import { useText } from '../../../i18n/useText';
-import ConfirmDialog from '../../shared/ConfirmDialog';
+import DeleteDialog from '../../shared/DeleteDialog';
 import ListRow from '../../shared/ListRow';
 import Panel from '../../shared/Panel';
 import PillButton from '../../shared/PillButton';
@@ -32,10 +32,9 @@ const ReadHistory = ({ reads, onDelete, onDeleteAll }) => {
         })}
       </Panel>
       {isConfirming && (
-        <ConfirmDialog
+        <DeleteDialog
           title={t('card.deleteAllTitle')}
           body={t('card.deleteAllBody')}
-          confirmLabel={t('common.delete')}
           onConfirm={onDeleteAll}
           onClose={() => setIsConfirming(false)}
         />

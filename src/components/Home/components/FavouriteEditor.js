@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { TextInput } from 'react-native-paper';
 
+import NicknameField from './NicknameField';
 import { useText } from '../../../i18n/useText';
-import layout from '../../../styles/layout';
-import { codeOf, toggled } from '../../../transit/lines';
+import { codeOf } from '../../../transit/lines';
 import ChoiceRow from '../../shared/ChoiceRow';
 import DialogFrame from '../../shared/DialogFrame';
 import PillButton from '../../shared/PillButton';
 import SectionHeading from '../../shared/SectionHeading';
+import { toggled } from '../../shared/toggled';
 
 const FavouriteEditor = ({ favourite, lines, onSave, onRemove }) => {
   const { t } = useText();
@@ -29,17 +29,7 @@ const FavouriteEditor = ({ favourite, lines, onSave, onRemove }) => {
   return (
     <DialogFrame title={favourite.name} onDismiss={save} actions={actions}>
       <ScrollView keyboardShouldPersistTaps="handled">
-        {/* Uncontrolled: a portal redraws a frame late, which would make the cursor jump. */}
-        <TextInput
-          mode="outlined"
-          label={t('favourites.nickname')}
-          aria-label={t('favourites.nickname')}
-          placeholder={t('favourites.nicknameHint')}
-          defaultValue={favourite.nickname ?? ''}
-          onChangeText={setNickname}
-          maxLength={40}
-          style={layout.gutter}
-        />
+        <NicknameField firstValue={nickname} onChange={setNickname} />
         {offeredIds.length > 0 && (
           <SectionHeading title={t('tabs.lines')} detail={t('favourites.linesHint')} />
         )}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { dotted, spoken } from '../../../i18n/joinParts';
@@ -20,16 +20,12 @@ const FavouriteHeading = ({ favourite, stopName, town, onOpen, onEdit }) => {
     <RowWithAction icon="pencil-outline" label={t('favourites.edit', { name })} onPress={onEdit}>
       <Row label={spoken(name, detail)} onPress={onOpen}>
         <View style={layout.fill}>
-          <Text variant="titleLarge" style={styles.name}>
-            {name}
-          </Text>
+          <Text variant="heading">{name}</Text>
           <MutedText>{detail}</MutedText>
         </View>
       </Row>
     </RowWithAction>
   );
 };
-
-const styles = StyleSheet.create({ name: { fontSize: 18, lineHeight: 24 } });
 
 export default FavouriteHeading;

@@ -43,7 +43,7 @@ const RideStep = ({ ride, destination, fare, note, placeOf, onStopPress, onLineP
         name={stop.name}
         detail={placeOf(stop).town}
         time={format.time(instantAt(day, trip.minutes[fromPosition + offset]))}
-        onPress={() => onStopPress(stop)}
+        onPress={() => onStopPress(stop.id)}
       />
     ));
   const onTheWay = stopRows.slice(1, -1);

@@ -8,10 +8,11 @@ import spacing from '../../../styles/spacing';
 import MutedText from '../../shared/MutedText';
 import Panel from '../../shared/Panel';
 import Row from '../../shared/Row';
+import { noticeTitle } from '../../shared/noticeTitle';
 
 const NoticeRow = ({ notice, onPress }) => {
   const { t, format } = useText();
-  const title = notice.title || t('news.notice');
+  const title = noticeTitle(notice, t);
   const date = format.date(notice.firstDay);
   return (
     <Panel style={styles.spaced}>

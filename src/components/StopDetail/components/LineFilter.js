@@ -1,7 +1,7 @@
 import { useText } from '../../../i18n/useText';
-import { toggled } from '../../../transit/lines';
 import ChipRow from '../../shared/ChipRow';
 import PillButton from '../../shared/PillButton';
+import { toggled } from '../../shared/toggled';
 
 const LineFilter = ({ lines, lineIds, onChange }) => {
   const { t } = useText();

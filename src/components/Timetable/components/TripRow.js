@@ -31,8 +31,9 @@ const TripRow = ({ row, note, isNext, isOpen, placeOf, onToggle }) => {
   ].filter(Boolean);
 
   return (
-    <Panel style={[styles.trip, isNext && { backgroundColor: colors.accentContainer }]}>
+    <Panel style={styles.trip}>
       <Row
+        style={isNext && { backgroundColor: colors.accentContainer }}
         label={spoken(
           clockTime(minute),
           isNext && t('timetable.next'),

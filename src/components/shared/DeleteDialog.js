@@ -2,7 +2,7 @@ import DialogFrame from './DialogFrame';
 import PillButton from './PillButton';
 import { useText } from '../../i18n/useText';
 
-const ConfirmDialog = ({ title, body, confirmLabel, onConfirm, onClose }) => {
+const DeleteDialog = ({ title, body, onConfirm, onClose }) => {
   const { t } = useText();
   const confirm = () => {
     onClose();
@@ -11,10 +11,10 @@ const ConfirmDialog = ({ title, body, confirmLabel, onConfirm, onClose }) => {
   const actions = (
     <>
       <PillButton look="text" label={t('common.cancel')} onPress={onClose} />
-      <PillButton look="filled" label={confirmLabel} onPress={confirm} />
+      <PillButton look="filled" label={t('common.delete')} onPress={confirm} />
     </>
   );
   return <DialogFrame title={title} body={body} onDismiss={onClose} actions={actions} />;
 };
 
-export default ConfirmDialog;
+export default DeleteDialog;

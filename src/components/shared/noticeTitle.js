@@ -1,0 +1,1 @@
+export const noticeTitle = (notice, t) => notice.title || t('news.notice');
