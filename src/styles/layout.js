@@ -7,6 +7,8 @@ const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.tiny },
+  // A row, when large text leaves its parts too little room.
+  stackedRow: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.tiny },
   stack: { gap: spacing.medium },
   controls: { gap: spacing.small, marginTop: spacing.tiny },
   gutter: { marginHorizontal: spacing.large },

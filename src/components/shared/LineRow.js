@@ -8,6 +8,7 @@ import Row from './Row';
 import { spoken } from '../../i18n/joinParts';
 import { useText } from '../../i18n/useText';
 import layout from '../../styles/layout';
+import { useHasLargeText } from '../../styles/useHasLargeText';
 
 const MODE_ICONS = {
   bus: 'bus',
@@ -19,13 +20,15 @@ const MODE_ICONS = {
 
 const LineRow = ({ line, onPress }) => {
   const { t } = useText();
+  const isStacked = useHasLargeText();
   const mode = t(`modes.${line.mode}`);
   return (
     <Row
       label={spoken(t('line.title', { code: line.code }), line.name, mode)}
-      onPress={onPress && (() => onPress(line))}>
+      onPress={onPress && (() => onPress(line))}
+      style={isStacked && layout.stackedRow}>
       <LineBadge code={line.code} />
-      <View style={layout.fill}>
+      <View style={layout.shrink}>
         <Text variant="bodyLarge">{line.name}</Text>
         <IconText icon={MODE_ICONS[line.mode]}>{mode}</IconText>
       </View>

@@ -4,17 +4,19 @@ import { Text } from 'react-native-paper';
 import { useText } from '../../../i18n/useText';
 import layout from '../../../styles/layout';
 import spacing from '../../../styles/spacing';
+import { useHasLargeText } from '../../../styles/useHasLargeText';
 import AppMark from '../../shared/AppMark';
 import MutedText from '../../shared/MutedText';
 import SectionHeading from '../../shared/SectionHeading';
 
 const Welcome = () => {
   const { t } = useText();
+  const isStacked = useHasLargeText();
   return (
     <>
-      <View style={[layout.row, layout.gutter, styles.brand]}>
+      <View style={[layout.row, layout.gutter, styles.brand, isStacked && layout.stackedRow]}>
         <AppMark size={64} />
-        <View style={layout.fill}>
+        <View style={layout.shrink}>
           <Text role="heading" variant="headlineMedium">
             Enunsalto
           </Text>
