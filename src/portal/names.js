@@ -21,7 +21,7 @@ export const tidyName = (name) =>
     .replace(BRACKET_PADDING, '$1$2');
 
 // I is "ida" (outbound) and V is "vuelta" (return).
-const SIDE_MARKER = /([ -]*\((I|V|Ida|Vuelta)\)|[ -]+(V|Ida|I\/V)|-I| ?-)+$/i;
+const SIDE_MARKER = /([ -]*\((I|V|Ida|Vuelta)\)|[ -]+(V|Ida|I\/V)|-I)+$| ?-$/i;
 const BARE_I = / I$/;
 
 /**
