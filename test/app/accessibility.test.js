@@ -75,7 +75,8 @@ describe('Android’s back button', () => {
     await openApp();
     await press('Settings', /^Language/);
     // Android hands the press to the open modal.
-    await fireEvent(screen.getByText('Español'), 'requestClose');
+    const [modal] = screen.container.queryAll(({ type }) => type === 'Modal');
+    await fireEvent(modal, 'requestClose');
 
     expect(heard(/^(Español|Privacy policy)$/)).toEqual(['Privacy policy']);
   });
