@@ -20,18 +20,20 @@ export const serviceDayAt = (network, instant) => {
 /** Whether a day is within the dates of a service, or of a line's published timetable. */
 export const isPublishedOn = ({ firstDay, lastDay }, day) => firstDay <= day && day <= lastDay;
 
+// A line without trips has no dates.
+const lastDaysOf = ({ lines }) =>
+  lines.filter(({ patterns }) => patterns.length > 0).map(({ lastDay }) => lastDay);
+
 /** Whether some line's timetable has run out, or will within two days. */
 export const runsOutSoon = (network, now) => {
   const { day } = wallClockAt(now);
-  return network.lines.some((line) => line.patterns.length > 0 && line.lastDay < day + 2);
+  return lastDaysOf(network).some((lastDay) => lastDay < day + 2);
 };
 
 /** How many lines' timetables have run out, and the last day on which all the others are published. */
 export const publicationOf = (network, now) => {
   const { day } = wallClockAt(now);
-  const lastDays = network.lines
-    .filter(({ patterns }) => patterns.length > 0)
-    .map(({ lastDay }) => lastDay);
+  const lastDays = lastDaysOf(network);
   const stillToCome = lastDays.filter((lastDay) => lastDay >= day);
   return {
     unpublishedCount: lastDays.length - stillToCome.length,

@@ -25,6 +25,8 @@ export const dateOf = (day) => {
 /** Monday is 0. Day 0 was a Thursday. */
 export const weekdayOf = (day) => (day + 3) % 7;
 
+export const sundayOnOrBefore = (day) => day - ((weekdayOf(day) + 1) % 7);
+
 export const twoDigits = (number) => String(number).padStart(2, '0');
 
 /** Minutes past midnight as a clock shows them, so 24:30 reads 00:30. */

@@ -2,6 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { instantAt, wallClockAt } from './madridTime';
 import { tripsOn } from './runningTrips';
+import { boardingCallsAt } from './stopLines';
 
 export const byTime = (a, b) => a.time - b.time;
 
@@ -10,7 +11,7 @@ export const minutesUntil = (time, now) =>
 
 /** Departures from the instant `from` up to, but not including, the instant `until`, in order. */
 export const departuresBetween = (network, stop, from, until) => {
-  const boardingCalls = stop.calls.filter(({ pattern, position }) => pattern.canBoard[position]);
+  const boardingCalls = boardingCallsAt(stop);
   const departures = [];
   // Yesterday's timetable reaches past midnight.
   for (let day = wallClockAt(from).day - 1; day <= wallClockAt(until).day; day++) {

@@ -1,4 +1,4 @@
-import { SUNDAY, dateOf, dayOf, weekdayOf } from './days';
+import { SUNDAY, dateOf, dayOf, sundayOnOrBefore, weekdayOf } from './days';
 import { remember } from './remember';
 
 // Andalusia's fixed public holidays, as [month, date].
@@ -23,7 +23,7 @@ const easterSunday = (year) => {
   const daysToMoon = (19 * lunarYear + moonShift) % 30;
   const correction = Math.floor((daysToMoon + Math.floor(lunarYear / 11)) / 29);
   const fullMoon = dayOf(year, 3, 21) + daysToMoon - correction;
-  return fullMoon + 7 - ((weekdayOf(fullMoon) + 1) % 7);
+  return sundayOnOrBefore(fullMoon) + 7;
 };
 
 const listHolidays = (year) => {

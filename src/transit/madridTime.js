@@ -1,6 +1,6 @@
 // Converts between instants (epoch milliseconds) and Madrid's wall clock. The EU rule is written out
 // because time zone libraries lean on parts of Intl that Hermes has got wrong.
-import { DAY_MINUTES, DAY_MS, MINUTE_MS, dateOf, dayOf, weekdayOf } from './days';
+import { DAY_MINUTES, DAY_MS, MINUTE_MS, dateOf, dayOf, sundayOnOrBefore } from './days';
 import { remember } from './remember';
 
 const WINTER_OFFSET = 60;
@@ -8,10 +8,7 @@ const SUMMER_OFFSET = 120;
 const CHANGE_AT_UTC = 60;
 
 // March and October both have 31 days.
-const lastSunday = (year, month) => {
-  const lastDay = dayOf(year, month, 31);
-  return lastDay - ((weekdayOf(lastDay) + 1) % 7);
-};
+const lastSunday = (year, month) => sundayOnOrBefore(dayOf(year, month, 31));
 
 const summerByDay = new Map();
 

@@ -1,5 +1,6 @@
 // Which of the portal's own departures a board may add to the feed's.
 import { isHoliday, isPublishedOn, serviceDayAt } from './calendar';
+import { boardingCallsAt } from './stopLines';
 
 /** Those of lines that the feed lacks or has not published. The portal ignores holidays, so none then. */
 export const beyondFeed = (network, departures) =>
@@ -17,10 +18,7 @@ export const leavingFrom = (stop, departures, stopsByRoute) =>
   departures.filter(({ routeId, direction }) => {
     const listedStops = stopsByRoute[routeId]?.[direction];
     if (listedStops) return listedStops.slice(0, -1).some(({ id }) => id === stop.id);
-    return stop.calls.some(
-      ({ pattern, position }) =>
-        pattern.route.id === routeId &&
-        pattern.direction === direction &&
-        pattern.canBoard[position]
+    return boardingCallsAt(stop).some(
+      ({ pattern }) => pattern.route.id === routeId && pattern.direction === direction
     );
   });

@@ -5,14 +5,16 @@ import { byCode } from './lines';
 export const linesAt = (stop) =>
   [...new Set(stop.calls.map(({ pattern }) => pattern.line))].sort(byCode);
 
+export const boardingCallsAt = (stop) =>
+  stop.calls.filter(({ pattern, position }) => pattern.canBoard[position]);
+
 /** How many trips make some calls, on any day. */
 export const countTrips = (calls) =>
   calls.reduce((sum, { pattern }) => sum + pattern.trips.length, 0);
 
 /** Where the buses that pick up at a stop go, the best served first. */
 export const destinationsFrom = (stop, placeOf) => {
-  const destinations = stop.calls
-    .filter(({ pattern, position }) => pattern.canBoard[position])
+  const destinations = boardingCallsAt(stop)
     .sort((a, b) => b.pattern.trips.length - a.pattern.trips.length)
     .map(({ pattern, position }) => destinationOf(pattern, position, placeOf));
   return [...new Set(destinations)];

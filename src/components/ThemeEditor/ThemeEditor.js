@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import ColorField from './components/ColorField';
 import ThemePreview from './components/ThemePreview';
-import { LIGHT_PALETTE, SWATCHES } from '../../data/palettes';
+import { SWATCHES } from '../../data/palettes';
 import { useText } from '../../i18n/useText';
-import { useChangeSettings, useSettings } from '../../state/saved/settings';
+import { DEFAULT_THEME, useChangeSettings, useSettings } from '../../state/saved/settings';
 import layout from '../../styles/layout';
 import { parseHex } from '../../styles/parseHex';
 import spacing from '../../styles/spacing';
@@ -66,7 +66,7 @@ const ThemeEditor = ({ navigation }) => {
           <PillButton
             icon="restore"
             label={t('themeEditor.reset')}
-            onPress={() => apply({ mode: 'system', ...LIGHT_PALETTE })}
+            onPress={() => apply(DEFAULT_THEME)}
           />
           <PillButton look="filled" icon="check" label={t('common.save')} onPress={save} />
         </View>

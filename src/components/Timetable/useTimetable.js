@@ -12,7 +12,8 @@ export const useTimetable = (network, { line, direction, variants, firstStopId }
   const [chosenDayType, setDayType] = useState(null);
 
   const stops = useMemo(() => stopsOfVariants(variants), [variants]);
-  const stop = stops.find(({ id }) => id === stopId) ?? firstBusyStop(variants[0]);
+  const defaultStop = useMemo(() => firstBusyStop(variants[0]), [variants]);
+  const stop = stops.find(({ id }) => id === stopId) ?? defaultStop;
   const today = dayInProgress(network, { line, direction, stop }, now);
   const dayType = chosenDayType ?? dayTypeOf(network, today);
   const table = useMemo(

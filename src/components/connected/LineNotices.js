@@ -8,7 +8,7 @@ import { useResource } from '../../state/cache/useResource';
 import { NOTICES } from '../../state/resources';
 import { useIsOnline } from '../../state/useIsOnline';
 import { useIsVisible } from '../../state/useIsVisible';
-import { useNow } from '../../state/useNow';
+import { useToday } from '../../state/useNow';
 import layout from '../../styles/layout';
 import sizes from '../../styles/sizes';
 import spacing from '../../styles/spacing';
@@ -24,7 +24,7 @@ const LineNotices = ({ routeIds, at }) => {
   const { t } = useText();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const now = useNow();
+  const today = useToday();
   const isOnline = useIsOnline();
   const source = useResource(NOTICES, { enabled: useIsVisible() });
 
@@ -37,7 +37,7 @@ const LineNotices = ({ routeIds, at }) => {
       />
     );
   }
-  const notices = noticesAbout(source.data ?? [], routeIds, wallClockAt(at ?? now).day);
+  const notices = noticesAbout(source.data ?? [], routeIds, at ? wallClockAt(at).day : today);
   if (notices.length === 0) return null;
 
   const [newest, ...others] = notices;

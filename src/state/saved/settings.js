@@ -15,11 +15,9 @@ const fields = {
   theme: z.object({ mode: z.enum(THEME_MODES), primary: hex, background: hex, accent: hex }),
 };
 
-const DEFAULTS = {
-  consortiumId: null,
-  language: 'phone',
-  theme: { mode: 'system', ...LIGHT_PALETTE },
-};
+export const DEFAULT_THEME = { mode: 'system', ...LIGHT_PALETTE };
+
+const DEFAULTS = { consortiumId: null, language: 'phone', theme: DEFAULT_THEME };
 
 export const SETTINGS = {
   name: 'settings',

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { TripContext } from './TripContext';
 
-// A null time means "now", whenever the search is made.
+// A null time means "now", and follows the clock.
 const EMPTY_DRAFT = { origin: null, destination: null, time: null, arriveBy: false };
 
 const TripProvider = ({ children }) => {

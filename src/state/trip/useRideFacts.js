@@ -13,10 +13,13 @@ export const useRideFacts = (journeys) => {
   const routeIds = rides.map(({ trip }) => trip.pattern.route.id);
   const noteOn = useTripNotes(network, routeIds);
 
-  const factsOf = (ride) => ({
+  const findFacts = (ride) => ({
     destination: destinationOf(ride.trip.pattern, ride.fromPosition, placeOf),
     fare: fareOfRide(fares, ride, placeOf),
     note: noteOn(ride.trip, ride.day),
   });
+  const factsByRide = new Map(rides.map((ride) => [ride, findFacts(ride)]));
+  const factsOf = (ride) => factsByRide.get(ride);
+
   return { factsOf, routeIds, hasFares: rides.some((ride) => factsOf(ride).fare) };
 };
