@@ -115,3 +115,11 @@ export const fillPlanner = async (origin, destination) => {
   await chooseEnd('From', origin);
   await chooseEnd('To', destination);
 };
+
+/** Opens the app and searches the planner between two stops. */
+export const searchTrip = async (origin, destination, options) => {
+  const app = await openApp(options);
+  await fillPlanner(origin, destination);
+  await press('Search');
+  return app;
+};
